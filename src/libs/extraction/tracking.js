@@ -1,0 +1,41 @@
+import { getDeltaE, getSquaredDeltaE } from '../color/lab';
+import { interpolateClusters } from './clusters';
+
+const SMOOTHING_RETENTION = 0.8;
+const SMOOTHING_INTERVAL_MS = 100;
+
+function listPairsByDistance(previousClusters, clusters) {
+  const pairs = previousClusters.flatMap((previousCluster, previousIndex) =>
+    clusters.map((cluster) => ({
+      previousIndex,
+      cluster,
+      distance: getSquaredDeltaE(previousCluster, cluster)
+    }))
+  );
+  return pairs.sort((first, second) => first.distance - second.distance);
+}
+
+/** Reorders `clusters` to pair one-to-one by index with `previousClusters`, nearest pairs first. */
+export function matchClusters(previousClusters, clusters) {
+  const matches = previousClusters.map(() => null);
+  listPairsByDistance(previousClusters, clusters).forEach(({ previousIndex, cluster }) => {
+    if (matches[previousIndex] === null && !matches.includes(cluster)) {
+      matches[previousIndex] = cluster;
+    }
+  });
+  return matches;
+}
+
+/** Returns the mean ΔE between `colors` and `clusters`, paired by index and weighted by cluster. */
+export function getWeightedDeltaE(colors, clusters) {
+  return clusters.reduce(
+    (total, cluster, index) => total + cluster.weight * getDeltaE(colors[index], cluster),
+    0
+  );
+}
+
+/** Smooths centroid and weight: 0.8 × previous + 0.2 × new for each 100 ms of `elapsedMs`. */
+export function smoothCluster(previousCluster, cluster, elapsedMs) {
+  const retention = SMOOTHING_RETENTION ** (elapsedMs / SMOOTHING_INTERVAL_MS);
+  return interpolateClusters(previousCluster, cluster, 1 - retention);
+}
