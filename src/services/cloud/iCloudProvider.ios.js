@@ -53,16 +53,17 @@ export function createICloudProvider() {
     async signIn() {},
 
     async getAccountId(installationId) {
-      if (!(await loadLibrary().CloudStorage.isCloudAvailable())) {
+      const { CloudKVStorage, CloudStorage } = loadLibrary();
+      if (!(await CloudStorage.isCloudAvailable())) {
         throw new SyncError('noAccount', 'isCloudAvailable is false');
       }
+      // Refreshes the system's cache, and the copy that the library checks the quota against.
+      await CloudKVStorage.sync();
       return getMarker(`account.${installationId}`);
     },
 
     async listSnapshots() {
-      const { CloudKVStorage } = loadLibrary();
-      await CloudKVStorage.sync();
-      const items = await CloudKVStorage.getAllItems();
+      const items = await loadLibrary().CloudKVStorage.getAllItems();
       return Object.entries(items).map(([key, text]) => ({ id: key, name: key, revision: text }));
     },
 
