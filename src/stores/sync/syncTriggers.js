@@ -1,8 +1,10 @@
-// Sync itself never stores a pending palette with a new `updatedAt`, so it cannot trigger itself.
+import { hasUnsyncedEdit } from '../../libs/sync/reconcile';
+
+// Sync itself never stores an unsynced palette with a new `updatedAt`, so it cannot trigger itself.
 function hasNewLocalEdit(records, previousRecords) {
   return Object.values(records).some(
-    ({ id, syncState, updatedAt }) =>
-      syncState === 'pending' && updatedAt !== previousRecords[id]?.updatedAt
+    (palette) =>
+      hasUnsyncedEdit(palette) && palette.updatedAt !== previousRecords[palette.id]?.updatedAt
   );
 }
 
