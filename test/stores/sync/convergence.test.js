@@ -61,20 +61,23 @@ const stepArbitrary = fc.record({
   elapsedMs: fc.constantFrom(0, 0, 0, 0, 1, 1000, 20 * DAY_MS)
 });
 
+const FIRST_STEP = { type: 'add', nodeIndex: 0, elapsedMs: 0 };
+
 const skewsArbitrary = fc.array(fc.constantFrom(0, 0, 1, -5000, DAY_MS, -40 * DAY_MS), {
   minLength: DEVICE_COUNT,
   maxLength: DEVICE_COUNT
 });
 
 /** Returns every version that the steps created. */
-async function runSteps(nodes, steps) {
+async function runSteps(nodes, steps, namePrefix) {
   const versions = [];
   let timeMs = START_MS;
   for (const [index, { type, nodeIndex, selector, elapsedMs }] of steps.entries()) {
     const node = nodes[nodeIndex];
     timeMs += elapsedMs;
     jest.setSystemTime(timeMs + node.skewMs);
-    if (type in EDITS) versions.push(EDITS[type]({ node, selector, name: `Version ${index}` }));
+    if (type in EDITS)
+      versions.push(EDITS[type]({ node, selector, name: `${namePrefix} ${index}` }));
     else await EVENTS[type]({ node, nodes, selector });
   }
   return versions.filter(Boolean);
@@ -112,7 +115,11 @@ test('three devices converge on the latest version of each palette', async () =>
     fc.asyncProperty(skewsArbitrary, stepsArbitrary, async (skews, steps) => {
       jest.clearAllTimers();
       const nodes = await Promise.all(skews.map(launchNode));
-      const expectedNames = getExpectedNames(await runSteps(nodes, steps));
+      // A palette that all devices hold from the start makes concurrent edits frequent.
+      const sharedVersions = await runSteps(nodes, [FIRST_STEP], 'Shared');
+      await exchangeAllSnapshots(nodes);
+      const versions = await runSteps(nodes, steps, 'Version');
+      const expectedNames = getExpectedNames([...sharedVersions, ...versions]);
       await exchangeAllSnapshots(nodes);
 
       // A new installation sees only the cloud, so this shows that the cloud converged as well.
