@@ -1,8 +1,8 @@
 /**
  * The storage service over an in-memory Map, `rows`. Set `isReadFailing` or `isWriteFailing` on
- * the result to make calls reject. `onChange(entries)` receives each write; null is a removal.
+ * the result to make calls reject. `onSet(entries)` and `onRemove(keys)` receive each write.
  */
-export function createFakeStorage({ rows = new Map(), onChange = () => {} } = {}) {
+export function createFakeStorage({ rows = new Map(), onSet, onRemove } = {}) {
   function assertAvailable(flagName) {
     if (storage[flagName]) throw new Error(`Fake storage rejected the call: ${flagName} is true`);
   }
@@ -25,13 +25,13 @@ export function createFakeStorage({ rows = new Map(), onChange = () => {} } = {}
     async multiSet(entries) {
       assertAvailable('isWriteFailing');
       for (const [key, value] of entries) rows.set(key, value);
-      onChange(entries);
+      await onSet?.(entries);
     },
 
     async multiRemove(keys) {
       assertAvailable('isWriteFailing');
       for (const key of keys) rows.delete(key);
-      onChange(keys.map((key) => [key, null]));
+      await onRemove?.(keys);
     }
   };
   return storage;

@@ -66,6 +66,10 @@ export function revisePalette(palette, changes) {
   return validatePalette({ ...palette, ...changes, updatedAt });
 }
 
+export function getHexColors(palette) {
+  return palette.swatches.map((swatch) => swatch.hex);
+}
+
 export function isDeleted(palette) {
   return palette.deletedAt !== null;
 }

@@ -1,0 +1,15 @@
+import { Component } from 'react';
+import { FailureScreen } from './FailureScreen';
+
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <FailureScreen reason="crash" onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

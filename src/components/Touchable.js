@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every tappable control. `label` is its accessible name, and is required. */
+export function Touchable({ label, role = 'button', disabled = false, style, ...props }) {
+  if (!label) throw new TypeError(`Touchable requires a label, received ${label}`);
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 }
+});

@@ -1,0 +1,9 @@
+export const ROUTES = {
+  library: 'Library',
+  camera: 'Camera',
+  references: 'References',
+  photoSampler: 'PhotoSampler',
+  paletteDetail: 'PaletteDetail',
+  colorEditor: 'ColorEditor',
+  settings: 'Settings'
+};

@@ -1,0 +1,49 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Hairline } from '../../components/Hairline';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
+import { Touchable } from '../../components/Touchable';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { getContrastColor } from '../../libs/color/contrast';
+
+export function StagedColors({ hexColors, onRemove }) {
+  const { t } = useTranslation();
+  if (hexColors.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <AppText variant="captionStrong" color="textMuted" aria-live="polite">
+        {t('editor.staged', { count: hexColors.length })}
+      </AppText>
+      <HorizontalScroller gap={6}>
+        {hexColors.map((hex) => (
+          <Touchable
+            key={hex}
+            label={t('editor.unstage', { hex })}
+            onPress={() => onRemove(hex)}
+            style={[styles.chip, { backgroundColor: hex }]}
+          >
+            <AppText variant="monoSmall" color={getContrastColor(hex)}>
+              {hex}
+            </AppText>
+            <X size={16} color={getContrastColor(hex)} />
+            <Hairline borderRadius={RADII.full} />
+          </Touchable>
+        ))}
+      </HorizontalScroller>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 6 },
+  chip: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    borderRadius: RADII.full
+  }
+});

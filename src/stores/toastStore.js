@@ -1,0 +1,10 @@
+import { createStore } from 'zustand/vanilla';
+
+/** `toast` is `{ message, photoId?, action?: { label, onPress } }`. A new toast replaces it. */
+export function createToastStore() {
+  return createStore((set) => ({
+    toast: null,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null })
+  }));
+}
