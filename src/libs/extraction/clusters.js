@@ -1,6 +1,6 @@
-// A cluster, like a histogram bin, is `{ l, a, b, weight }`: a centroid and a fraction of the pixels.
+// A cluster, like a histogram bin, is `{ l, a, b, weight }`: a colour and a fraction of the pixels.
 import { formatHex } from '../color/hex';
-import { convertLabToRgb } from '../color/lab';
+import { convertLabToRgb, getSquaredDeltaE } from '../color/lab';
 
 export function formatClusterHex(cluster) {
   return formatHex(convertLabToRgb(cluster));
@@ -20,7 +20,7 @@ export function interpolateClusters(start, end, fraction) {
   };
 }
 
-/** Returns `{ firstIndex, secondIndex, cost }` for the pair with the lowest `getCost(first, second)`. */
+/** Returns `{ firstIndex, secondIndex, cost }` for the pair with the lowest `getCost`. */
 export function findLowestCostPair(clusters, getCost) {
   let pair = { firstIndex: -1, secondIndex: -1, cost: Infinity };
   for (let firstIndex = 0; firstIndex < clusters.length; firstIndex++) {
@@ -30,6 +30,13 @@ export function findLowestCostPair(clusters, getCost) {
     }
   }
   return pair;
+}
+
+/** Returns the mean squared error that merging two clusters adds (Ward's criterion). */
+export function getMergeCost(first, second) {
+  if (first.weight === 0 || second.weight === 0) return 0;
+  const pairWeight = (first.weight * second.weight) / (first.weight + second.weight);
+  return pairWeight * getSquaredDeltaE(first, second);
 }
 
 /** Returns `clusters` with the two clusters of `pair` replaced by their weighted mean. */

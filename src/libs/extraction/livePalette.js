@@ -2,17 +2,21 @@ import { sortByWeight } from './clusters';
 import { assertColorCount } from './colorCount';
 import { buildHistogram } from './histogram';
 import { runKMeans } from './kMeans';
-import { findClusters, relocateCentroid } from './seeding';
-import { canUpdateBar, createSlot, updateBar } from './swatchBar';
+import { relocateCentroid } from './relocation';
+import { findStableClusters } from './seeding';
+import { createSlot, isBarOutdated, updateBar } from './swatchBar';
 import { getWeightedDeltaE, matchClusters, smoothCluster } from './tracking';
 
 const MAX_FRAME_ITERATIONS = 6;
 // A first frame converges before it is shown, or the bar would drift on a steady scene.
 const MAX_FIRST_FRAME_ITERATIONS = 40;
 const SCENE_CUT_DELTA_E = 8;
+const MIN_UPDATE_INTERVAL_MS = 1000;
 
 function createSlots(bins, colorCount) {
-  return sortByWeight(findClusters(bins, colorCount, MAX_FIRST_FRAME_ITERATIONS)).map(createSlot);
+  return sortByWeight(findStableClusters(bins, colorCount, MAX_FIRST_FRAME_ITERATIONS)).map(
+    createSlot
+  );
 }
 
 function canContinue(previousState, colorCount, timestampMs) {
@@ -45,8 +49,8 @@ function advanceSlots(previousState, bins, timestampMs) {
     };
   });
 
-  const msSinceUpdate = timestampMs - previousState.barUpdatedAtMs;
-  return canUpdateBar(slots, sceneClusters, msSinceUpdate) ? updateBar(slots) : slots;
+  const isUpdateDue = timestampMs - previousState.barUpdatedAtMs >= MIN_UPDATE_INTERVAL_MS;
+  return isUpdateDue || isBarOutdated(slots, sceneClusters, bins) ? updateBar(slots) : slots;
 }
 
 function hasSameSwatches(previousState, swatches) {

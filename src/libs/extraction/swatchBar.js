@@ -2,22 +2,30 @@
 // on every frame; `displayedLab` and `hex` are what the user sees.
 import { getDeltaE } from '../color/lab';
 import { formatClusterHex } from './clusters';
+import { getMeanSquaredError } from './fit';
 import { getWeightedDeltaE } from './tracking';
 
 const SWATCH_CHANGE_DELTA_E = 3;
 const REORDER_WEIGHT_LEAD = 0.03;
-const MIN_UPDATE_INTERVAL_MS = 1000;
-const IMMEDIATE_UPDATE_DELTA_E = 5;
+const OUTDATED_DELTA_E = 5;
+const OUTDATED_ERROR_RATIO = 1.25;
 
 export function createSlot(cluster) {
   return { cluster, displayedLab: cluster, hex: formatClusterHex(cluster) };
 }
 
-/** `sceneClusters` are the current frame's unsmoothed clusters, in the order of `slots`. */
-export function canUpdateBar(slots, sceneClusters, msSinceUpdate) {
-  if (msSinceUpdate >= MIN_UPDATE_INTERVAL_MS) return true;
+/**
+ * Returns whether the bar is too far from `sceneClusters`, the current frame's unsmoothed clusters
+ * in the order of `slots`, to wait for its next update. The bar must also fit `bins` worse than they
+ * do, because k-means can move between equally good solutions while the scene is steady.
+ */
+export function isBarOutdated(slots, sceneClusters, bins) {
   const displayedLabs = slots.map((slot) => slot.displayedLab);
-  return getWeightedDeltaE(displayedLabs, sceneClusters) > IMMEDIATE_UPDATE_DELTA_E;
+  return (
+    getWeightedDeltaE(displayedLabs, sceneClusters) > OUTDATED_DELTA_E &&
+    getMeanSquaredError(bins, displayedLabs) >
+      getMeanSquaredError(bins, sceneClusters) * OUTDATED_ERROR_RATIO
+  );
 }
 
 function refreshSlot(slot) {
