@@ -37,17 +37,11 @@ function advanceSlots(previousState, bins, timestampMs) {
 
   const clusters = relocateCentroid(bins, fittedClusters, MAX_FRAME_ITERATIONS);
   const sceneClusters = matchClusters(previousClusters, clusters);
-  // Smoothing a relocated centroid would pass through colours that are not in the scene.
-  const relocatedCluster = clusters === fittedClusters ? null : clusters[clusters.length - 1];
   const elapsedMs = timestampMs - previousState.timestampMs;
-  const slots = previousState.slots.map((slot, index) => {
-    const cluster = sceneClusters[index];
-    return {
-      ...slot,
-      cluster:
-        cluster === relocatedCluster ? cluster : smoothCluster(slot.cluster, cluster, elapsedMs)
-    };
-  });
+  const slots = previousState.slots.map((slot, index) => ({
+    ...slot,
+    cluster: smoothCluster(slot.cluster, sceneClusters[index], elapsedMs)
+  }));
 
   const isUpdateDue = timestampMs - previousState.barUpdatedAtMs >= MIN_UPDATE_INTERVAL_MS;
   return isUpdateDue || isBarOutdated(slots, sceneClusters, bins) ? updateBar(slots) : slots;

@@ -35,8 +35,8 @@ function removeRedundantCluster(bins, clusters, gain) {
 }
 
 /**
- * Moves one empty or nearly redundant centroid to the worst-fitted bin and reruns k-means. The
- * moved cluster is last in the result. Returns `clusters` itself when no centroid moves.
+ * Moves one empty or nearly redundant centroid to the worst-fitted bin and reruns k-means.
+ * Returns `clusters` when no centroid is worth moving.
  */
 export function relocateCentroid(bins, clusters, maxIterations) {
   const squaredErrors = getSquaredErrors(bins, clusters);

@@ -28,9 +28,12 @@ export function isBarOutdated(slots, sceneClusters, bins) {
   );
 }
 
+function isVisibleChange(displayedLab, lab) {
+  return getDeltaE(displayedLab, lab) > SWATCH_CHANGE_DELTA_E;
+}
+
 function refreshSlot(slot) {
-  const hasDrifted = getDeltaE(slot.displayedLab, slot.cluster) > SWATCH_CHANGE_DELTA_E;
-  return hasDrifted ? createSlot(slot.cluster) : slot;
+  return isVisibleChange(slot.displayedLab, slot.cluster) ? createSlot(slot.cluster) : slot;
 }
 
 function orderSlots(slots) {
@@ -45,5 +48,10 @@ function orderSlots(slots) {
 
 /** Applies the colour and order changes that exceed their thresholds. */
 export function updateBar(slots) {
-  return orderSlots(slots.map(refreshSlot));
+  const nextSlots = orderSlots(slots.map(refreshSlot));
+  // On a plain wall, near-identical clusters trade pixels and would swap on every update.
+  const hasVisibleChange = nextSlots.some((slot, index) =>
+    isVisibleChange(slots[index].displayedLab, slot.displayedLab)
+  );
+  return hasVisibleChange ? nextSlots : slots;
 }

@@ -3,6 +3,9 @@ import { interpolateClusters } from './clusters';
 
 const SMOOTHING_RETENTION = 0.8;
 const SMOOTHING_INTERVAL_MS = 100;
+// A centroid that moves this far in a frame follows another object, and the colours between the
+// two are not in the scene.
+const UNSMOOTHED_SHIFT_DELTA_E = 20;
 
 function listPairsByDistance(previousClusters, clusters) {
   const pairs = previousClusters.flatMap((previousCluster, previousIndex) =>
@@ -36,6 +39,7 @@ export function getWeightedDeltaE(colors, clusters) {
 
 /** Smooths centroid and weight: 0.8 × previous + 0.2 × new for each 100 ms of `elapsedMs`. */
 export function smoothCluster(previousCluster, cluster, elapsedMs) {
+  if (getDeltaE(previousCluster, cluster) > UNSMOOTHED_SHIFT_DELTA_E) return cluster;
   const retention = SMOOTHING_RETENTION ** (elapsedMs / SMOOTHING_INTERVAL_MS);
   return interpolateClusters(previousCluster, cluster, 1 - retention);
 }
