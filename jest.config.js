@@ -15,8 +15,12 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@dr.pogodin',
+  '@shopify/flash-list',
   'lucide-react-native',
-  'uuid'
+  'reanimated-color-picker',
+  'uuid',
+  'procreate-swatches',
+  '@szydlovski'
 ];
 
 const transformIgnorePatterns = [

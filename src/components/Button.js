@@ -23,7 +23,8 @@ export function Button({
 }) {
   const colors = useThemeColors();
   const [backgroundColor, color] = VARIANTS[variant].map((token) => colors[token]);
-  const iconSize = isSmall ? 18 : 20;
+  // A busy button keeps its content's size behind the spinner.
+  const contentColor = isBusy ? 'transparent' : color;
   return (
     <Touchable
       label={label}
@@ -32,16 +33,16 @@ export function Button({
       style={[styles.button, isSmall && styles.small, { backgroundColor }, style]}
       {...props}
     >
-      {isBusy && <ActivityIndicator aria-hidden size={iconSize} color={color} />}
-      {!isBusy && Icon && <Icon size={iconSize} color={color} />}
+      {Icon && <Icon size={isSmall ? 18 : 20} color={contentColor} />}
       <AppText
         variant={isSmall ? 'control' : 'strong'}
-        color={color}
+        color={contentColor}
         isCompact={isSmall}
         style={styles.label}
       >
         {label}
       </AppText>
+      {isBusy && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }

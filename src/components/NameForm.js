@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../constants/limits';
+import { MOTION_DURATION_MS } from '../constants/theme';
 import { useNameError } from '../hooks/useNameError';
 import { SheetActions } from './SheetActions';
 import { SheetContent } from './SheetContent';
@@ -21,6 +22,13 @@ export function NameForm({
   const { t } = useTranslation();
   const [name, setName] = useState(initialName);
   const error = useNameError(name);
+  const inputRef = useRef(null);
+
+  // The keyboard opens once the sheet has slid in, so that the two movements do not compete.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitName() {
     if (!error && !isBusy) onSubmit(name);
@@ -37,7 +45,7 @@ export function NameForm({
         error={error}
         onChangeText={setName}
         onSubmitEditing={submitName}
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
       />
       {children}

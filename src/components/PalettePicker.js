@@ -30,14 +30,14 @@ function PaletteOption({ palette, colorCount, onSelect }) {
       label={`${palette.name}, ${detail}`}
       disabled={!hasCapacity}
       onPress={() => onSelect(palette)}
-      style={styles.option}
+      style={[styles.option, !hasCapacity && styles.unavailable]}
     >
       <SwatchStrip hexColors={getHexColors(palette)} style={styles.strip} />
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" color={hasCapacity ? 'text' : 'textMuted'} numberOfLines={1}>
           {palette.name}
         </AppText>
-        <AppText variant="caption" color={hasCapacity ? 'textMuted' : 'text'}>
+        <AppText variant="caption" color={hasCapacity ? 'textMuted' : 'danger'}>
           {detail}
         </AppText>
       </View>
@@ -99,6 +99,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface
   },
+  // Not dimmed like other disabled controls, because the row says why it is unavailable.
+  unavailable: { opacity: 1, backgroundColor: colors.background },
   strip: { width: 96 },
   text: { flex: 1 },
   createButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.md }

@@ -1,6 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+// Hides seams between rows when the grid is scaled.
+const ROW_OVERLAP = 1;
 const LEFT_EDGE = { x: 0, y: 0.5 };
 const RIGHT_EDGE = { x: 1, y: 0.5 };
 
@@ -21,7 +23,7 @@ export function PixelGrid({ rows, cellSize }) {
           start={LEFT_EDGE}
           end={RIGHT_EDGE}
           dither={false}
-          style={{ width: columnCount * cellSize, height: cellSize }}
+          style={[styles.row, { width: columnCount * cellSize, height: cellSize + ROW_OVERLAP }]}
         />
       ))}
     </View>
@@ -29,5 +31,6 @@ export function PixelGrid({ rows, cellSize }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { pointerEvents: 'none' }
+  grid: { pointerEvents: 'none' },
+  row: { marginBottom: -ROW_OVERLAP }
 });

@@ -33,7 +33,10 @@ function getDurationMs({ message, action }) {
 /** Shows and announces the current toast, which is dark in both themes. */
 export function ToastHost({ position }) {
   const insets = useSafeAreaInsets();
-  const { toast, hideToast } = useStore(useStores().toastStore);
+  const { toast, hideToast, hideActionToast } = useStore(useStores().toastStore);
+
+  // An action such as Undo belongs to its screen, so its toast ends when that screen loses focus.
+  useEffect(() => hideActionToast, [hideActionToast]);
 
   useEffect(() => {
     if (!toast) return undefined;

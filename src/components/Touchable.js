@@ -8,7 +8,7 @@ export function Touchable({ label, role = 'button', disabled = false, style, ...
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
       {...props}
     />
   );

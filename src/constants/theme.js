@@ -39,7 +39,7 @@ export const THEME_COLORS = {
 
 // For controls that are drawn over a photo, in both themes.
 export const OVERLAY_COLORS = {
-  control: 'rgba(17, 17, 19, 0.66)',
+  control: 'rgba(36, 36, 40, 0.74)',
   controlLight: 'rgba(255, 255, 255, 0.2)',
   foreground: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)'

@@ -41,8 +41,14 @@ export function createTrayStore() {
       set({ colors: get().colors.filter((color) => color.id !== colorId) });
     },
 
-    replaceColors(colors) {
-      set({ colors });
+    clearColors() {
+      set({ colors: [] });
+    },
+
+    /** Puts cleared `colors` back, in the slots that colours added since then leave free. */
+    restoreColors(colors) {
+      const freeCount = MAX_TRAY_COLORS - get().colors.length;
+      set({ colors: [...colors.slice(0, freeCount), ...get().colors] });
     }
   }));
 }

@@ -1,6 +1,7 @@
 import { convertHexToRgb } from '../color/hex';
 import { convertRgbToLab, getDeltaE } from '../color/lab';
-import { clampNumber } from '../image/geometry';
+import { matchColors } from '../color/matchColors';
+import { clampNumber } from '../math/clampNumber';
 
 // A marker is `{ id, hex, x, y }`, with its position in fractions of the frame.
 
@@ -90,15 +91,8 @@ function findBestCell(cells, lab, otherMarkers, spacing) {
 
 /** Returns, for each swatch, the previous marker of the nearest colour, used once; or undefined. */
 function matchMarkers(previousMarkers, labs) {
-  const pairs = previousMarkers.flatMap((marker) => {
-    const markerLab = convertHexToLab(marker.hex);
-    return labs.map((lab, index) => ({ marker, index, deltaE: getDeltaE(markerLab, lab) }));
-  });
-  const matches = [];
-  for (const { marker, index } of pairs.sort((first, second) => first.deltaE - second.deltaE)) {
-    if (!matches[index] && !matches.includes(marker)) matches[index] = marker;
-  }
-  return matches;
+  const candidates = previousMarkers.map((marker) => ({ ...convertHexToLab(marker.hex), marker }));
+  return matchColors(labs, candidates).map((match) => match?.marker);
 }
 
 function getUnusedId(markers) {

@@ -8,6 +8,7 @@ export function convertHexToHsb(hex) {
 }
 
 export function convertHsbToHex({ hue, saturation, brightness }) {
-  // tinycolor reads a bare number up to 1 as a fraction, so the unit is explicit.
-  return formatHex({ h: hue, s: `${saturation.toFixed(4)}%`, v: `${brightness.toFixed(4)}%` });
+  // tinycolor reads a number up to 1 as a fraction and a larger one as a percentage.
+  const getFraction = (percentage) => Math.min(1, percentage / 100);
+  return formatHex({ h: hue, s: getFraction(saturation), v: getFraction(brightness) });
 }

@@ -1,3 +1,4 @@
+import { matchColors } from '../color/matchColors';
 import { sortByWeight } from './clusters';
 import { assertColorCount } from './colorCount';
 import { buildHistogram } from './histogram';
@@ -5,7 +6,7 @@ import { runKMeans } from './kMeans';
 import { relocateCentroid } from './relocation';
 import { findStableClusters } from './seeding';
 import { createSlot, isBarOutdated, updateBar } from './swatchBar';
-import { getWeightedDeltaE, matchClusters, smoothCluster } from './tracking';
+import { getWeightedDeltaE, smoothCluster } from './tracking';
 
 const MAX_FRAME_ITERATIONS = 6;
 // A first frame converges before it is shown, or the bar would drift on a steady scene.
@@ -36,7 +37,7 @@ function advanceSlots(previousState, bins, timestampMs) {
   }
 
   const clusters = relocateCentroid(bins, fittedClusters, MAX_FRAME_ITERATIONS);
-  const sceneClusters = matchClusters(previousClusters, clusters);
+  const sceneClusters = matchColors(previousClusters, clusters);
   const elapsedMs = timestampMs - previousState.timestampMs;
   const slots = previousState.slots.map((slot, index) => ({
     ...slot,

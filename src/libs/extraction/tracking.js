@@ -1,4 +1,4 @@
-import { getDeltaE, getSquaredDeltaE } from '../color/lab';
+import { getDeltaE } from '../color/lab';
 import { interpolateClusters } from './clusters';
 
 const SMOOTHING_RETENTION = 0.8;
@@ -6,28 +6,6 @@ const SMOOTHING_INTERVAL_MS = 100;
 // A centroid that moves this far in a frame follows another object, and the colours between the
 // two are not in the scene.
 const UNSMOOTHED_SHIFT_DELTA_E = 20;
-
-function listPairsByDistance(previousClusters, clusters) {
-  const pairs = previousClusters.flatMap((previousCluster, previousIndex) =>
-    clusters.map((cluster) => ({
-      previousIndex,
-      cluster,
-      distance: getSquaredDeltaE(previousCluster, cluster)
-    }))
-  );
-  return pairs.sort((first, second) => first.distance - second.distance);
-}
-
-/** Reorders `clusters` to pair one-to-one by index with `previousClusters`, nearest pairs first. */
-export function matchClusters(previousClusters, clusters) {
-  const matches = previousClusters.map(() => null);
-  listPairsByDistance(previousClusters, clusters).forEach(({ previousIndex, cluster }) => {
-    if (matches[previousIndex] === null && !matches.includes(cluster)) {
-      matches[previousIndex] = cluster;
-    }
-  });
-  return matches;
-}
 
 /** Returns the mean ΔE between `colors` and `clusters`, paired by index and weighted by cluster. */
 export function getWeightedDeltaE(colors, clusters) {

@@ -1,7 +1,4 @@
-export function clampNumber(value, minimum, maximum) {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
+import { clampNumber } from '../math/clampNumber';
 
 /** Scales `size` down so that its longer side is at most `maxSide`. */
 export function limitSize({ width, height }, maxSide) {

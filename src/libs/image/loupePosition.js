@@ -1,4 +1,4 @@
-import { clampNumber } from './geometry';
+import { clampNumber } from '../math/clampNumber';
 
 const FINGER_CLEARANCE = 36;
 

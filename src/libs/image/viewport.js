@@ -1,4 +1,4 @@
-import { clampNumber } from './geometry';
+import { clampNumber } from '../math/clampNumber';
 
 // A viewport `{ scale, x, y }` draws the image pixel (column, row) at the view point
 // (x + column * scale, y + row * scale). These functions also run in gesture worklets.

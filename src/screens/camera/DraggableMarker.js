@@ -46,7 +46,7 @@ export function DraggableMarker({ hex, point, touchPoint, onMove, onDrop, onFini
         testID="frozen-marker"
         style={[markerStyles.anchor, { transform, opacity: isDragging ? 0 : 1 }]}
       >
-        <MarkerRing hex={hex} />
+        <MarkerRing hex={hex} isPinned={point.isPinned} />
       </View>
     </GestureDetector>
   );

@@ -7,13 +7,18 @@ import { Loupe } from '../../components/Loupe';
 import { useServices, useStores } from '../../hooks/useAppContext';
 import { useLoupe } from '../../hooks/useLoupe';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { getFrameViewport, mapMarkerToPoint, mapPixelToMarker } from '../../libs/capture/frame';
+import {
+  getFrameViewport,
+  mapMarkerToPoint,
+  mapPixelToMarker,
+  pinPoint
+} from '../../libs/capture/frame';
 import { mapPointToPixel } from '../../libs/image/viewport';
 import { DraggableMarker } from './DraggableMarker';
 import { Scrims } from './Scrims';
 
 /** The frozen picture over the preview. Dragging a marker picks its swatch again. */
-export function FrozenView({ frame, viewSize }) {
+export function FrozenView({ frame, viewSize, markerBounds }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,7 +55,7 @@ export function FrozenView({ frame, viewSize }) {
           <DraggableMarker
             key={marker.id}
             hex={marker.hex}
-            point={mapMarkerToPoint(marker, frame.crop, viewport)}
+            point={pinPoint(mapMarkerToPoint(marker, frame.crop, viewport), markerBounds)}
             touchPoint={touchPoint}
             onMove={(point) => moveLoupe(getPixel(point))}
             onDrop={(point) => repickSwatch(marker.id, point)}

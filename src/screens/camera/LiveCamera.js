@@ -16,7 +16,7 @@ import { FrozenView } from './FrozenView';
 import { LiveMarkers } from './LiveMarkers';
 import { SaveFrozenPaletteForm } from './SaveFrozenPaletteForm';
 import { Scrims } from './Scrims';
-import { useMarkerLayout } from './useMarkerLayout';
+import { useMarkerBounds } from './useMarkerBounds';
 import { Viewfinder } from './Viewfinder';
 
 function getStatus({ isFrozen, hasFailed, isAppActive, hasSwatches }) {
@@ -38,7 +38,7 @@ export function LiveCamera({ hasPermission, onFailure }) {
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isNaming, setIsNaming] = useState(false);
-  useMarkerLayout(viewSize, controlsSize);
+  const markerBounds = useMarkerBounds(viewSize, controlsSize);
 
   const status = getStatus({ isFrozen: frozenFrame !== null, hasFailed, isAppActive, hasSwatches });
   const isCapturing = status === 'live' || status === 'starting';
@@ -65,9 +65,9 @@ export function LiveCamera({ hasPermission, onFailure }) {
           onFailure={handleFailure}
         />
       )}
-      {status === 'live' && <LiveMarkers viewSize={viewSize} />}
+      {status === 'live' && <LiveMarkers viewSize={viewSize} bounds={markerBounds} />}
       {status === 'frozen' ? (
-        <FrozenView frame={frozenFrame} viewSize={viewSize} />
+        <FrozenView frame={frozenFrame} viewSize={viewSize} markerBounds={markerBounds} />
       ) : (
         <Scrims isDimmed={status === 'paused'} />
       )}

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useAppContext';
+import { pinPoint } from '../../libs/capture/frame';
 import { MarkerRing, markerStyles } from './MarkerRing';
 
 const SLIDE_TIMING = { duration: 250 };
 
-const LiveMarker = memo(function LiveMarker({ hex, x, y }) {
+const LiveMarker = memo(function LiveMarker({ hex, x, y, isPinned }) {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(x, SLIDE_TIMING) },
@@ -16,19 +17,23 @@ const LiveMarker = memo(function LiveMarker({ hex, x, y }) {
   }));
   return (
     <Animated.View testID="live-marker" style={[markerStyles.anchor, positionStyle]}>
-      <MarkerRing hex={hex} />
+      <MarkerRing hex={hex} isPinned={isPinned} />
     </Animated.View>
   );
 });
 
-export function LiveMarkers({ viewSize }) {
+export function LiveMarkers({ viewSize, bounds }) {
   const { markers, isLandscape } = useStore(useStores().liveStore);
   // A landscape picture does not say which way the phone is turned, so positions are unknown.
   if (isLandscape) return null;
   return (
     <View style={styles.markers}>
       {markers.map(({ id, hex, x, y }) => (
-        <LiveMarker key={id} hex={hex} x={x * viewSize.width} y={y * viewSize.height} />
+        <LiveMarker
+          key={id}
+          hex={hex}
+          {...pinPoint({ x: x * viewSize.width, y: y * viewSize.height }, bounds)}
+        />
       ))}
     </View>
   );

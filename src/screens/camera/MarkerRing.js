@@ -2,9 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { OVERLAY_COLORS, RADII, SHADOWS, TOUCH_TARGET_SIZE } from '../../constants/theme';
 
 const RING_SIZE = 34;
+const PINNED_RING_SIZE = 28;
 
-export function MarkerRing({ hex }) {
-  return <View style={[markerStyles.ring, { backgroundColor: hex }]} />;
+/** A pinned marker is smaller and dashed, because it stands beside its colour and not on it. */
+export function MarkerRing({ hex, isPinned }) {
+  return (
+    <View style={[markerStyles.ring, isPinned && markerStyles.pinned, { backgroundColor: hex }]} />
+  );
 }
 
 export const markerStyles = StyleSheet.create({
@@ -25,5 +29,11 @@ export const markerStyles = StyleSheet.create({
     borderColor: OVERLAY_COLORS.foreground,
     borderRadius: RADII.full,
     boxShadow: SHADOWS.handle
+  },
+  pinned: {
+    width: PINNED_RING_SIZE,
+    height: PINNED_RING_SIZE,
+    borderWidth: 2,
+    borderStyle: 'dashed'
   }
 });

@@ -16,9 +16,12 @@ import { getContrastColor } from '../../libs/color/contrast';
 const BAR_HEIGHT = 80;
 // A narrower swatch cannot hold a horizontal HEX label, so the label is turned to run upwards.
 const MIN_HORIZONTAL_LABEL_WIDTH = 56;
+const MIN_FULL_SIZE_LABEL_WIDTH = 64;
 
-function Swatch({ hex, isFrozen, isNarrow, onPress }) {
+function Swatch({ hex, width, isFrozen, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = width < MIN_HORIZONTAL_LABEL_WIDTH;
+  const horizontalLabelStyle = width < MIN_FULL_SIZE_LABEL_WIDTH && styles.smallLabel;
   const color = getContrastColor(hex);
   const colorStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(hex, { duration: MOTION_DURATION_MS })
@@ -41,7 +44,7 @@ function Swatch({ hex, isFrozen, isNarrow, onPress }) {
           variant="monoSmall"
           color={color}
           allowFontScaling={false}
-          style={isNarrow && styles.verticalLabel}
+          style={isNarrow ? styles.verticalLabel : horizontalLabelStyle}
         >
           {hex}
         </AppText>
@@ -53,7 +56,7 @@ function Swatch({ hex, isFrozen, isNarrow, onPress }) {
 /** Shows `colorCount` empty slots until there are `swatches`. `onPress` receives an index. */
 export function SwatchBar({ swatches, colorCount, isFrozen, onPress }) {
   const { width } = useWindowDimensions();
-  const isNarrow = (width - 2 * SCREEN_MARGIN) / colorCount < MIN_HORIZONTAL_LABEL_WIDTH;
+  const swatchWidth = (width - 2 * SCREEN_MARGIN) / colorCount;
   return (
     <View style={styles.bar}>
       {Array.from({ length: colorCount }, (_, index) =>
@@ -62,7 +65,7 @@ export function SwatchBar({ swatches, colorCount, isFrozen, onPress }) {
             key={index}
             hex={swatches[index]}
             isFrozen={isFrozen}
-            isNarrow={isNarrow}
+            width={swatchWidth}
             onPress={() => onPress(index)}
           />
         ) : (
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
   narrowContent: { justifyContent: 'center' },
   pressed: { backgroundColor: OVERLAY_COLORS.controlLight },
   pencil: { position: 'absolute', top: SPACING.md },
+  smallLabel: { fontSize: 11 },
   verticalLabel: { width: BAR_HEIGHT, textAlign: 'center', transform: [{ rotate: '-90deg' }] }
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../hooks/useAppContext';
-import { clampNumber } from '../../libs/image/geometry';
+import { clampNumber } from '../../libs/math/clampNumber';
 import { useCaptureLoop } from './useCaptureLoop';
 
 const MAX_ZOOM_FACTOR = 8;

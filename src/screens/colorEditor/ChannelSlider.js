@@ -2,6 +2,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GreenSlider } from 'reanimated-color-picker';
 import { AppText } from '../../components/AppText';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useThemeColors } from '../../hooks/useTheme';
@@ -13,6 +14,8 @@ const Track = memo(function Track({ slider: Slider, label, adaptSpectrum }) {
   return (
     <Slider
       accessibilityLabel={label}
+      // GreenSlider 5.1 takes its accessible name from the hint.
+      accessibilityHint={Slider === GreenSlider ? label : undefined}
       adaptSpectrum={adaptSpectrum}
       gestures={gestures}
       style={styles.track}

@@ -98,6 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 0 0 1px ${colors.hairline}`
   },
   invalid: { borderColor: colors.danger },
-  input: { flex: 1, paddingLeft: SPACING.md },
+  input: { flex: 1, marginLeft: SPACING.md },
   errorIcon: { width: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' }
 }));

@@ -2,13 +2,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { BUTTON_HEIGHT, RADII, SCREEN_MARGIN, SHADOWS, SPACING } from '../../constants/theme';
 import { useBottomMargin } from '../../hooks/useBottomMargin';
 import { createThemedStyles, useThemeColors } from '../../hooks/useTheme';
+
+const MIN_WIDTH_FOR_CAMERA_ICON = 360;
 
 function SideAction({ icon: Icon, label, onPress }) {
   const styles = useStyles();
@@ -27,14 +29,15 @@ export function ActionBar({ onOpenCamera, onImportPhoto, onCreatePalette }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useBottomMargin();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_CAMERA_ICON;
   return (
     <View style={[styles.bar, { bottom }]}>
       <SideAction icon={ImageIcon} label={t('library.importPhoto')} onPress={onImportPhoto} />
       <Button
-        icon={Camera}
+        icon={!isNarrow && Camera}
         label={t('library.camera')}
         onPress={onOpenCamera}
-        style={styles.camera}
+        style={!isNarrow && styles.wideCamera}
       />
       <SideAction icon={Plus} label={t('library.newPalette')} onPress={onCreatePalette} />
     </View>
@@ -56,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating
   },
-  camera: { width: '39%', paddingHorizontal: SPACING.sm },
+  wideCamera: { minWidth: '39%' },
   sideAction: {
     flex: 1,
     minHeight: BUTTON_HEIGHT,

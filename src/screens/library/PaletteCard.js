@@ -44,7 +44,7 @@ export const PaletteCard = memo(function PaletteCard({ palette, onOpenMenu }) {
     >
       <SwatchStrip hexColors={getHexColors(palette)} height={STRIP_HEIGHT} isInset />
       <View style={styles.text}>
-        <AppText variant="control" numberOfLines={1} style={styles.name}>
+        <AppText variant="control" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         <AppText variant="caption" color="textMuted" style={styles.detail}>

@@ -8,11 +8,10 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { BUTTON_HEIGHT, SCREEN_MARGIN, SPACING } from '../../constants/theme';
-import { useStores } from '../../hooks/useAppContext';
 import { useBottomMargin } from '../../hooks/useBottomMargin';
+import { ConflictNotice } from './ConflictNotice';
 import { DetailSheet } from './DetailSheet';
 import { PaletteHeading } from './PaletteHeading';
 import { SwatchList } from './SwatchList';
@@ -21,7 +20,7 @@ import { useSwatchActions } from './useSwatchActions';
 
 export function PaletteDetail({ palette, onDelete }) {
   const { t } = useTranslation();
-  const { acknowledgeConflict } = useStores().cloudSyncStore.getState();
+
   const paddingBottom = useBottomMargin();
   const scrollRef = useAnimatedRef();
   const [sheetType, setSheetType] = useState(null);
@@ -52,14 +51,7 @@ export function PaletteDetail({ palette, onDelete }) {
         keyboardShouldPersistTaps="handled"
       >
         <PaletteHeading palette={palette} />
-        {palette.syncState === 'conflict' && (
-          <Notice
-            title={t('detail.conflictTitle')}
-            message={t('detail.conflictMessage')}
-            actionLabel={t('common.ok')}
-            onAction={() => acknowledgeConflict(palette.id)}
-          />
-        )}
+        <ConflictNotice palette={palette} />
         <SwatchList swatches={palette.swatches} actions={swatchActions} scrollRef={scrollRef} />
       </Animated.ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Hairline } from '../../components/Hairline';
 import { MOTION_DURATION_MS, RADII } from '../../constants/theme';
-import { clampNumber } from '../../libs/image/geometry';
+import { clampNumber } from '../../libs/math/clampNumber';
 import { SwatchRow } from './SwatchRow';
 
 const MIN_ROW_HEIGHT = 64;

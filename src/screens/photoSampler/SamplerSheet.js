@@ -24,7 +24,7 @@ export function SamplerSheet({ sheet, photo, origin, onChange }) {
   const closeSheet = () => onChange(null);
 
   function finishSaving(paletteId) {
-    trayStore.getState().replaceColors([]);
+    trayStore.getState().clearColors();
     openSavedPalette(paletteId);
   }
 

@@ -15,12 +15,12 @@ export function Tray({ isEyedropperOn, onOpenSheet }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomMargin();
   const showToast = useToast();
-  const { colors, replaceColors } = useStore(useStores().trayStore);
+  const { colors, clearColors, restoreColors } = useStore(useStores().trayStore);
   const isEmpty = colors.length === 0;
 
   function clearTray() {
-    replaceColors([]);
-    const action = { label: t('common.undo'), onPress: () => replaceColors(colors) };
+    clearColors();
+    const action = { label: t('common.undo'), onPress: () => restoreColors(colors) };
     showToast({ message: t('sampler.trayCleared'), action });
   }
 

@@ -32,7 +32,7 @@ export function useSamplerPhoto({ photoId, importedUri }) {
     return () => {
       isCurrent = false;
       closePhoto();
-      trayStore.getState().replaceColors([]);
+      trayStore.getState().clearColors();
       if (importedUri) files.deleteTemporaryFile(importedUri);
     };
   }, [photoId, importedUri, files, photoStore, samplerPhotoStore, trayStore]);

@@ -4,7 +4,7 @@ import { getMeanSquaredError } from '../../../src/libs/extraction/fit';
 import { runKMeans } from '../../../src/libs/extraction/kMeans';
 import { findClusters, findStableClusters } from '../../../src/libs/extraction/seeding';
 import { createSlot, isBarOutdated } from '../../../src/libs/extraction/swatchBar';
-import { matchClusters } from '../../../src/libs/extraction/tracking';
+import { matchColors } from '../../../src/libs/color/matchColors';
 import { createStripedImage } from '../../support/images';
 
 function createCluster(l, weight, a = 0) {
@@ -34,10 +34,10 @@ test('findStableClusters leaves a local minimum in which findClusters stops', ()
   );
 });
 
-test('matchClusters pairs one-to-one when two previous clusters have the same nearest cluster', () => {
+test('matchColors pairs one-to-one when two previous clusters have the same nearest cluster', () => {
   const [near, far] = [createCluster(51, 0.5), createCluster(90, 0.5)];
   const previousClusters = [createCluster(54, 0.5), createCluster(50, 0.5)];
-  expect(matchClusters(previousClusters, [near, far])).toEqual([far, near]);
+  expect(matchColors(previousClusters, [near, far])).toEqual([far, near]);
 });
 
 test('isBarOutdated is false when different clusters fit the scene no better than the bar', () => {
