@@ -74,6 +74,15 @@ test('a long press on a card opens its menu', async ({ app }) => {
   await expect(app.getButton('Duplicate')).toBeVisible();
 });
 
+test('tapping outside a sheet closes it', async ({ app, page }) => {
+  await app.open('fixture=demo');
+  await app.tapButton('Options for Fig bowl');
+
+  await app.getButton('Dismiss').tap({ position: { x: 200, y: 100 } });
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('dragging the handle of a sheet down closes it', async ({ app, page }) => {
   await app.open('fixture=demo');
   await app.tapButton('Options for Fig bowl');

@@ -27,10 +27,18 @@ jest.mock(
   'expo-image-manipulator/src/NativeImageManipulatorModule',
   () => require('./support/nativeModules').nativeModules.manipulator
 );
-jest.mock('expo-camera/build/ExpoCamera', () => require('./support/nativeModules').NativeCameraView);
+jest.mock(
+  'expo-camera/build/ExpoCamera',
+  () => require('./support/nativeModules').NativeCameraView
+);
 jest.mock(
   'expo-camera/build/ExpoCameraManager',
   () => require('./support/nativeModules').nativeModules.cameraManager
+);
+// The package's `exports` map hides this module, so it is mocked by path.
+jest.mock(
+  '../node_modules/@react-native-google-signin/google-signin/lib/module/spec/NativeGoogleSignin',
+  () => ({ NativeModule: { getConstants: () => ({}) } })
 );
 jest.mock(
   'react-native-safe-area-context',
@@ -39,7 +47,7 @@ jest.mock(
 
 test('the phone entry point captures a palette and saves it with its photo', async () => {
   AppState.currentState = 'active';
-  const [[, getRoot]] = AppRegistry.registerComponent.mock.calls;
+  const [, getRoot] = AppRegistry.registerComponent.mock.lastCall;
   const Root = getRoot();
   await renderRoot(<Root />);
 

@@ -71,22 +71,23 @@ const FIXTURES = {
     return [...(await FIXTURES.demo(files)), ['palettes/corrupt', '{"version":1,"data":']];
   },
 
-  async large(files) {
-    const palettes = createPalettes(2000);
+  async large(files, paletteCount) {
+    const palettes = createPalettes(paletteCount);
     const sceneNames = Object.keys(SCENES);
     const photos = [];
-    for (const [index, palette] of palettes.slice(0, 1000).entries()) {
+    for (const [index, palette] of palettes.slice(0, paletteCount / 2).entries()) {
       photos.push(await storePhoto(files, palette, sceneNames[index % sceneNames.length]));
     }
     return createLibraryRows({ palettes, photos });
   }
 };
 
-export async function installFixture(name, { storage, files }) {
+export async function installFixture(params, { storage, files }) {
+  const name = params.get('fixture');
   if (!FIXTURES[name]) {
     throw new RangeError(
       `fixture must be one of ${Object.keys(FIXTURES).join(', ')}, received ${name}`
     );
   }
-  await storage.multiSet(await FIXTURES[name](files));
+  await storage.multiSet(await FIXTURES[name](files, Number(params.get('count') ?? 2000)));
 }

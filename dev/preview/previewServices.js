@@ -31,7 +31,7 @@ export async function createPreviewServices(params) {
   const storage = await createPreviewStorage(deviceId);
   const files = await createPreviewFiles(deviceId);
   if (params.has('fixture') && storage.rows.size === 0) {
-    await installFixture(params.get('fixture'), { storage, files });
+    await installFixture(params, { storage, files });
   }
 
   const storageMode = params.get('storage');

@@ -3,7 +3,10 @@ import { createRef } from 'react';
 import { createCameraService } from '../../src/services/camera';
 import { nativeModules } from '../support/nativeModules';
 
-jest.mock('expo-camera/build/ExpoCamera', () => require('../support/nativeModules').NativeCameraView);
+jest.mock(
+  'expo-camera/build/ExpoCamera',
+  () => require('../support/nativeModules').NativeCameraView
+);
 jest.mock(
   'expo-camera/build/ExpoCameraManager',
   () => require('../support/nativeModules').nativeModules.cameraManager

@@ -2,7 +2,8 @@ const resolveWorklets = require('react-native-worklets/jest/resolver');
 
 // Gesture Handler resolves to its source, which Babel workletizes; its compiled build is not.
 function filterPackage(manifest) {
-  if (manifest.name === 'react-native-gesture-handler') {
+  const isSwipeable = manifest.main?.includes('ReanimatedSwipeable');
+  if (manifest.name === 'react-native-gesture-handler' || isSwipeable) {
     return { ...manifest, main: manifest['react-native'] };
   }
   if (manifest.name === 'react-native') {

@@ -7,6 +7,8 @@ fc.configureGlobal({ seed: 20270110 });
 let warnings = [];
 
 beforeEach(() => {
+  // Not in afterEach: the previous test's components unmount there, and need their own clock.
+  jest.useRealTimers();
   warnings = [];
   const recordWarning = (...values) => warnings.push(format(...values));
   jest.spyOn(console, 'warn').mockImplementation(recordWarning);
@@ -14,6 +16,5 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   expect(warnings).toEqual([]);
 });

@@ -7,6 +7,8 @@ import { clampNumber } from '../math/clampNumber';
 
 const CELL_SIZE = 2;
 const MATCH_DELTA_E = 10;
+// In pixels. Hand shake moves a colour this far, which is still under the marker's ring.
+const SHAKE_OFFSETS = [0, -1, 1].flatMap((y) => [0, -1, 1].map((x) => [x, y]));
 const MIN_IMPROVEMENT_DELTA_E = 6;
 // Costs are in ΔE: a marker accepts a worse match by this much to avoid each condition.
 const COVERED_COST = 14;
@@ -19,8 +21,9 @@ function convertHexToLab(hex) {
   return convertRgbToLab(r, g, b);
 }
 
-function getCellLab({ width, data }, column, row) {
-  const top = (row * CELL_SIZE * width + column * CELL_SIZE) * 4;
+/** Returns the mean colour of the 2 × 2 pixels whose top-left pixel is (`x`, `y`). */
+function getCellLab({ width, data }, x, y) {
+  const top = (y * width + x) * 4;
   const bottom = top + width * 4;
   const getMean = (channel) =>
     (data[top + channel] +
@@ -32,10 +35,18 @@ function getCellLab({ width, data }, column, row) {
   return convertRgbToLab(getMean(0), getMean(1), getMean(2));
 }
 
-function getLabAtMarker(image, { x, y }) {
-  const getCellIndex = (fraction, length) =>
-    clampNumber(Math.floor((fraction * length) / CELL_SIZE), 0, length / CELL_SIZE - 1);
-  return getCellLab(image, getCellIndex(x, image.width), getCellIndex(y, image.height));
+/** Returns the smallest ΔE from `lab` under `marker`, or the first one that is a match. */
+function getDeltaEUnderMarker(image, marker, lab) {
+  const getOrigin = (fraction, length, offset) =>
+    clampNumber(Math.round(fraction * length - CELL_SIZE / 2) + offset, 0, length - CELL_SIZE);
+  let deltaE = Infinity;
+  for (const [offsetX, offsetY] of SHAKE_OFFSETS) {
+    const x = getOrigin(marker.x, image.width, offsetX);
+    const y = getOrigin(marker.y, image.height, offsetY);
+    deltaE = Math.min(deltaE, getDeltaE(getCellLab(image, x, y), lab));
+    if (deltaE <= MATCH_DELTA_E) break;
+  }
+  return deltaE;
 }
 
 function isInside({ x, y }, { left, top, right, bottom }) {
@@ -49,7 +60,7 @@ function createCells(image, clearArea) {
   const cells = [];
   for (let row = 0; row < rowCount; row += 1) {
     for (let column = 0; column < columnCount; column += 1) {
-      const lab = getCellLab(image, column, row);
+      const lab = getCellLab(image, column * CELL_SIZE, row * CELL_SIZE);
       const cell = { x: (column + 0.5) / columnCount, y: (row + 0.5) / rowCount, lab, cost: 0 };
       if (!isInside(cell, clearArea)) cell.cost = COVERED_COST;
       // The distance from the centre only breaks ties, as on a plain wall.
@@ -116,7 +127,7 @@ export function updateMarkers(previousMarkers, image, swatches, { clearArea, spa
 
   swatches.forEach((hex, index) => {
     const marker = markers[index];
-    const deltaE = marker ? getDeltaE(getLabAtMarker(image, marker), labs[index]) : Infinity;
+    const deltaE = marker ? getDeltaEUnderMarker(image, marker, labs[index]) : Infinity;
     let position = marker;
     if (deltaE > MATCH_DELTA_E) {
       cells ??= createCells(image, clearArea);

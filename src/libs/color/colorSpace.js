@@ -10,6 +10,7 @@ export const IDENTITY_MATRIX = [
 
 // Published sRGB profiles differ from each other by less than this.
 const MATRIX_TOLERANCE = 0.002;
+const SRGB_NOMINAL_GAMMA = 2.2;
 
 // Code points of ITU-T H.273.
 const SRGB_TRANSFER_CODE = 13;
@@ -36,11 +37,18 @@ export function parseCicp([primariesCode, transferCode]) {
   return { curves: [decodeSrgb, decodeSrgb, decodeSrgb], matrix };
 }
 
-function isSrgbCurve(curve) {
+function isInverseOf(curve, encodeChannel) {
   for (let channel = 0; channel <= MAX_CHANNEL_VALUE; channel++) {
-    if (encodeSrgbChannel(curve(channel / MAX_CHANNEL_VALUE)) !== channel) return false;
+    if (encodeChannel(curve(channel / MAX_CHANNEL_VALUE)) !== channel) return false;
   }
   return true;
+}
+
+// Many tools tag an sRGB PNG with gamma 2.2 and the sRGB primaries, and a decoder passes that on as
+// a profile. Taken literally, it would turn #336699 into #2F669A.
+function isSrgbCurve(curve) {
+  const encodeGamma = (value) => Math.round(value ** (1 / SRGB_NOMINAL_GAMMA) * MAX_CHANNEL_VALUE);
+  return isInverseOf(curve, encodeSrgbChannel) || isInverseOf(curve, encodeGamma);
 }
 
 function isIdentityMatrix(matrix) {

@@ -12,6 +12,7 @@ import {
   createParametricCurveTag,
   createPng,
   createSampledCurveTag,
+  createSrgbPrimariesProfile,
   encodeUint16s
 } from './pngFixtures';
 
@@ -67,6 +68,12 @@ describe('ICC profile', () => {
   test('an sRGB profile changes no value', async () => {
     const bytes = await encodePng(createPipeline(gridImage).withIccProfile('srgb'));
     expect(decodePng(bytes)).toEqual(gridImage);
+  });
+
+  test('the sRGB primaries with gamma 2.2 change no value', () => {
+    const profile = createSrgbPrimariesProfile(createParametricCurveTag(0, [2.2]));
+    const png = createRgbaPng(gridImage.data, { iCCP: createIccChunk(profile) });
+    expect(decodePng(png).data).toEqual(gridImage.data);
   });
 
   // sharp converts with Little CMS, an independent implementation.

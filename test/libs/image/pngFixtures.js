@@ -93,6 +93,16 @@ export function createAdobeRgbProfile(curveTag) {
   return createMatrixProfile(colorants, curveTag);
 }
 
+/** Builds a profile with the sRGB primaries and `curveTag` on each channel. */
+export function createSrgbPrimariesProfile(curveTag) {
+  const colorants = [
+    [0.43607, 0.22249, 0.01392],
+    [0.38515, 0.71687, 0.09708],
+    [0.14307, 0.06061, 0.7141]
+  ];
+  return createMatrixProfile(colorants, curveTag);
+}
+
 /** Builds a profile with the exact Display P3 primaries. sharp's own has no negative Z for red. */
 export function createDisplayP3Profile() {
   const colorants = [
