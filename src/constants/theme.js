@@ -53,7 +53,7 @@ export const BRAND_COLORS = {
   coral: '#F1544D'
 };
 
-export const FONTS = {
+const FONTS = {
   regular: 'DMSans_400Regular',
   medium: 'DMSans_500Medium',
   bold: 'DMSans_700Bold',

@@ -23,7 +23,7 @@ const getPermissions = (isRemoved) =>
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
     .sort();
 
-test('Android requests only the camera, the network and vibration', () => {
+test('the app manifest requests only the camera, the network and vibration', () => {
   expect(getPermissions(false)).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
 });
 
