@@ -1,14 +1,12 @@
+const { liftRow } = require('./support/liftRow');
 const { expect, test } = require('./support/test');
 const { getCenter } = require('./support/touchscreen');
 
 const HARBOUR_COLORS = ['#2F1D2E', '#513760', '#FDC5C7', '#EC8B9C', '#AD5D7A'];
 
 async function dragRow(app, fromIndex, toIndex) {
-  const handles = app.page.getByTestId('drag-handle');
-  const endPoint = await getCenter(handles.nth(toIndex));
-  await app.touch.press(await getCenter(handles.nth(fromIndex)));
-  // The list lifts the row a moment after the touch.
-  await app.page.waitForTimeout(400);
+  const endPoint = await getCenter(app.page.getByTestId('drag-handle').nth(toIndex));
+  await liftRow(app, fromIndex);
   await app.touch.moveTo(endPoint);
   await app.touch.releaseAtRest();
 }

@@ -1,7 +1,7 @@
 const { expect, test } = require('./support/test');
 const { visitAllScreens } = require('./support/walkthrough');
 
-test('a walk through every screen with sync off makes no external request', async ({
+test('using every screen with sync off makes no external request', async ({
   app,
   page,
   baseURL

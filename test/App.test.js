@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { changeDevice, launchApp, press } from './support/appDriver';
+import { changeDevice, launchApp, pressControls } from './support/appDriver';
 import { buildPalette, createDeferred } from './support/factories';
 import { createTestDevice } from './support/testDevice';
 
@@ -16,7 +16,7 @@ test('the splash stays until the data has loaded', async () => {
 
 test('a stored appearance reaches the system before the splash is hidden', async () => {
   const firstDevice = await launchApp();
-  await press('Settings', 'Dark');
+  await pressControls('Settings', 'Dark');
   screen.unmount();
 
   const device = createTestDevice({ rows: firstDevice.services.storage.rows });
@@ -35,7 +35,7 @@ test('a failed read shows a failure screen, and Try again opens the library', as
   expect(screen.getByText("Couldn't open your library")).toBeOnTheScreen();
 
   device.services.storage.isReadFailing = false;
-  await press('Try again');
+  await pressControls('Try again');
   expect(screen.getByText('Park')).toBeOnTheScreen();
 });
 
@@ -48,9 +48,9 @@ test('a render error shows a failure screen, and Try again returns to Library', 
   });
   // React logs the error that the boundary catches.
   console.error.mockImplementation(() => {});
-  await press('Settings');
+  await pressControls('Settings');
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
-  await press('Try again');
+  await pressControls('Try again');
   expect(screen.getByText('Park')).toBeOnTheScreen();
 });

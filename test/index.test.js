@@ -5,7 +5,7 @@ import '../index';
 import {
   advanceTime,
   openLiveCamera,
-  press,
+  pressControls,
   readSwatches,
   renderRoot,
   typeText
@@ -53,9 +53,9 @@ test('the phone entry point captures a palette and saves it with its photo', asy
 
   await openLiveCamera();
   expect(readSwatches().sort()).toEqual([...STRIPE_COLORS].sort());
-  await press('Save Palette');
+  await pressControls('Save Palette');
   await typeText('Palette name', 'Park');
-  await press('Save', 'Back');
+  await pressControls('Save', 'Back');
   await advanceTime();
 
   expect(screen.getByLabelText('Park, 5 colours, Today')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 const { createAppDriver } = require('../support/app');
+const { liftRow } = require('../support/liftRow');
 const { getCenter } = require('../support/touchscreen');
 
 const LONG_NAME = 'Late afternoon light on the harbour wall, seen from the café';
@@ -20,7 +21,7 @@ async function openEditor(app) {
   await app.openPalette('Studio brushes');
   await app.tapButton('Colour #8B4E2A');
   await app.getControl('textbox', 'HEX').fill('#EB7846');
-  await app.page.keyboard.press('Enter');
+  await app.getControl('textbox', 'HEX').blur();
 }
 
 const createTabState = (name) => async (app) => {
@@ -46,9 +47,7 @@ module.exports = {
   'detail-app-missing': createDetailState('Harbour at dusk', 'demo', 'Send to Drawing App'),
   async 'detail-dragging'(app) {
     await app.openPalette('Harbour at dusk');
-    const { x, y } = await getCenter(app.page.getByTestId('drag-handle').nth(2));
-    await app.touch.press({ x, y });
-    await app.page.waitForTimeout(300);
+    const { x, y } = await liftRow(app, 2);
     await app.touch.moveTo({ x, y: y - 90 });
   },
   'detail-swiped': swipeRow,

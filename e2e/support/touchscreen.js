@@ -24,7 +24,7 @@ function createTouchscreen(page) {
     press: (...points) => dispatchTouch('touchStart', points),
     release: () => dispatchTouch('touchEnd', []),
 
-    // Chromium takes a moving release for a fling, and spends the next tap on stopping it.
+    // Chromium takes a moving release for a fling, and suppresses the click of the next tap.
     async releaseAtRest() {
       await page.waitForTimeout(REST_DURATION_MS);
       await touchscreen.release();

@@ -22,7 +22,7 @@ const BASE_DURATION_MS = 2500;
 const READING_MS_PER_CHARACTER = 45;
 const ACTION_DURATION_MS = 3000;
 // These clear the header and the bottom row of buttons.
-const TOP_OFFSET = 58;
+const TOP_OFFSET = 66;
 const BOTTOM_OFFSET = 92;
 
 function getDurationMs({ message, action }) {
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: THEME_COLORS.dark.controlBackground,
-    boxShadow: SHADOWS.floating
+    boxShadow: `${SHADOWS.floating}, 0 0 0 1px ${THEME_COLORS.dark.hairline}`
   },
   thumbnail: { width: 36, height: 36, marginLeft: -SPACING.sm, borderRadius: 10 },
   message: { flexShrink: 1, paddingVertical: SPACING.md },

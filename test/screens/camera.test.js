@@ -5,7 +5,7 @@ import {
   launchApp,
   openLiveCamera,
   performAccessibilityAction,
-  press,
+  pressControls,
   readSwatches,
   typeText
 } from '../support/appDriver';
@@ -37,7 +37,7 @@ test('a landscape picture hides the live markers', async () => {
 
 test('the count starts from the Settings value', async () => {
   await launchApp();
-  await press('Settings', 'More colours', 'More colours', 'Back');
+  await pressControls('Settings', 'More colours', 'More colours', 'Back');
   await openLiveCamera();
 
   expect(readSwatches()).toHaveLength(7);
@@ -57,7 +57,7 @@ test.each([
 test('tapping a live swatch freezes the palette', async () => {
   const { sensor } = await launchCamera();
   const swatches = readSwatches();
-  await press(/^Colour #/);
+  await pressControls(/^Colour #/);
   sensor.bitmap = createStripedBitmap(OTHER_STRIPE_COLORS);
   await advanceTime(1000);
 
@@ -67,9 +67,9 @@ test('tapping a live swatch freezes the palette', async () => {
 
 test('Unfreeze follows the scene again', async () => {
   const { sensor } = await launchCamera();
-  await press('Freeze');
+  await pressControls('Freeze');
   sensor.bitmap = createStripedBitmap(OTHER_STRIPE_COLORS);
-  await press('Unfreeze');
+  await pressControls('Unfreeze');
   await advanceTime(500);
 
   expect(readSwatches().sort()).toEqual([...OTHER_STRIPE_COLORS].sort());
@@ -77,16 +77,16 @@ test('Unfreeze follows the scene again', async () => {
 
 test('the torch is lit only while live', async () => {
   const { sensor } = await launchCamera();
-  await press('Torch');
+  await pressControls('Torch');
   expect(sensor.previewProps.isTorchOn).toBe(true);
 
-  await press('Freeze');
+  await pressControls('Freeze');
   expect(sensor.previewProps.isTorchOn).toBe(false);
 });
 
 describe('Shutter', () => {
   async function pressShutter() {
-    await press('Shutter');
+    await pressControls('Shutter');
     await advanceTime(200);
   }
 
@@ -105,7 +105,7 @@ describe('Shutter', () => {
     await pressShutter();
     expect(screen.getByText('Reference saved')).toBeOnTheScreen();
 
-    await press('Open');
+    await pressControls('Open');
     await advanceTime();
     expect(screen.getByLabelText('Photo')).toBeOnTheScreen();
   });
@@ -123,16 +123,16 @@ describe('Shutter', () => {
 describe('Save Palette', () => {
   test('freezes, and offers the next unused name', async () => {
     await launchCamera(createTestDevice({ palettes: [buildPalette({ name: 'Palette 2' })] }));
-    await press('Save Palette');
+    await pressControls('Save Palette');
     expect(screen.getByLabelText('Palette name')).toHaveDisplayValue('Palette 3');
 
-    await press('Cancel');
+    await pressControls('Cancel');
     expect(screen.getByLabelText('Unfreeze')).toBeOnTheScreen();
   });
 
   test('stores the frozen picture and links it', async () => {
     const { readRecords } = await launchCamera();
-    await press('Save Palette', 'Save');
+    await pressControls('Save Palette', 'Save');
 
     const [photo] = readRecords('photos');
     expect(readRecords('palettes')).toMatchObject([
@@ -142,7 +142,7 @@ describe('Save Palette', () => {
 
   test('stores no picture with the switch off', async () => {
     const { readRecords } = await launchCamera();
-    await press('Save Palette', 'Keep the photo as a reference', 'Save');
+    await pressControls('Save Palette', 'Keep the photo as a reference', 'Save');
 
     expect(readRecords('palettes')).toMatchObject([{ referencePhotoId: null }]);
     expect(readRecords('photos')).toEqual([]);
@@ -151,9 +151,9 @@ describe('Save Palette', () => {
   test('keeps the sheet and the name when the picture cannot be stored', async () => {
     const { fileSystem, readRecords } = await launchCamera();
     fileSystem.isFull = true;
-    await press('Save Palette');
+    await pressControls('Save Palette');
     await typeText('Palette name', 'Park');
-    await press('Save');
+    await pressControls('Save');
 
     expect(screen.getByText(/^Couldn't keep the photo/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Palette name')).toHaveDisplayValue('Park');
@@ -162,7 +162,7 @@ describe('Save Palette', () => {
 
   test("closes its sheet on Android's back button, and stays in the camera", async () => {
     const { services } = await launchCamera();
-    await press('Save Palette');
+    await pressControls('Save Palette');
     await changeDevice(services.system.pressBackButton);
 
     expect(screen.queryByLabelText('Palette name')).toBeNull();
@@ -173,16 +173,16 @@ describe('Save Palette', () => {
 describe('a frozen swatch', () => {
   async function editFirstSwatch(device) {
     const launchedDevice = await launchCamera(device);
-    await press('Freeze');
+    await pressControls('Freeze');
     const [, ...otherSwatches] = readSwatches();
-    await press(/^Colour #/);
+    await pressControls(/^Colour #/);
     await typeText('HEX', '#FF0000');
     return { ...launchedDevice, otherSwatches };
   }
 
   test('is replaced by Done, and the camera stays frozen', async () => {
     const { otherSwatches } = await editFirstSwatch();
-    await press('Done');
+    await pressControls('Done');
     await advanceTime(500);
 
     expect(readSwatches()).toEqual(['#FF0000', ...otherSwatches]);
@@ -191,7 +191,7 @@ describe('a frozen swatch', () => {
 
   test('brings its staged additions into the bar', async () => {
     const { otherSwatches } = await editFirstSwatch();
-    await press('Add #00FFFF', 'Done');
+    await pressControls('Add #00FFFF', 'Done');
 
     expect(readSwatches()).toEqual(['#FF0000', ...otherSwatches, '#00FFFF']);
   });
@@ -200,7 +200,7 @@ describe('a frozen swatch', () => {
     const { readRecords } = await editFirstSwatch(
       createTestDevice({ palettes: [buildPalette({ hexColors: ['#111111'] })] })
     );
-    await press('Add to Palette', 'Park, 1 colour');
+    await pressControls('Add to Palette', 'Park, 1 colour');
 
     expect(readRecords('palettes')).toMatchObject([
       { swatches: [{ hex: '#111111' }, { hex: '#FF0000' }] }
@@ -209,7 +209,7 @@ describe('a frozen swatch', () => {
 
   test('can be kept alone in a new palette', async () => {
     const { readRecords } = await editFirstSwatch();
-    await press('Add to Palette', 'New Palette', 'Save');
+    await pressControls('Add to Palette', 'New Palette', 'Save');
 
     expect(readRecords('palettes')).toMatchObject([{ swatches: [{ hex: '#FF0000' }] }]);
   });

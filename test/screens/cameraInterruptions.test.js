@@ -4,7 +4,7 @@ import {
   changeDevice,
   launchApp,
   openLiveCamera,
-  press,
+  pressControls,
   readSwatches
 } from '../support/appDriver';
 import { createTestDevice } from '../support/testDevice';
@@ -40,7 +40,7 @@ test('the permission prompt is explained while it is open', async () => {
 
 test('Open Settings opens the system settings', async () => {
   const { system } = await launchCamera('denied');
-  await press('Open Settings');
+  await pressControls('Open Settings');
 
   expect(system.settingsOpenCount).toBe(1);
 });
@@ -68,7 +68,7 @@ test('a mount error shows a message, and Try again restarts the camera', async (
   expect(screen.getByText("The camera isn't responding")).toBeOnTheScreen();
 
   camera.mode = null;
-  await press('Try again');
+  await pressControls('Try again');
   await advanceTime(500);
 
   expect(readSwatches()).toHaveLength(5);
@@ -84,9 +84,9 @@ test('a call pauses capture, and its end resumes it', async () => {
   expect(await countCaptures()).toBeGreaterThan(5);
 });
 
-test('the frozen state survives a trip to the background', async () => {
+test('the frozen state survives backgrounding', async () => {
   const { setActive } = await launchCamera();
-  await press('Freeze');
+  await pressControls('Freeze');
   const swatches = readSwatches();
   await setActive(false);
   await setActive(true);
@@ -97,19 +97,19 @@ test('the frozen state survives a trip to the background', async () => {
 
 test('capture stops while frozen', async () => {
   const { countCaptures } = await launchCamera();
-  await press('Freeze');
+  await pressControls('Freeze');
 
   expect(await countCaptures()).toBe(0);
 });
 
 test('capture stops while another screen covers the camera, and resumes after it', async () => {
   const { countCaptures } = await launchCamera();
-  await press('Shutter');
+  await pressControls('Shutter');
   await advanceTime(200);
-  await press('References');
+  await pressControls('References');
   expect(await countCaptures()).toBe(0);
 
-  await press('Back');
+  await pressControls('Back');
   expect(await countCaptures()).toBeGreaterThan(5);
 });
 
@@ -117,7 +117,7 @@ test('a shutter tap during a slow capture is stored even if the app then leaves'
   const { camera, setActive, readRecords } = await launchCamera();
   camera.mode = 'slow';
   await advanceTime(200);
-  await press('Shutter');
+  await pressControls('Shutter');
   await setActive(false);
 
   expect(readRecords('photos')).toHaveLength(1);
@@ -127,7 +127,7 @@ test('leaving during a capture releases its late picture', async () => {
   const { camera, manipulator, fileSystem, sensor } = await launchCamera();
   camera.mode = 'slow';
   await advanceTime(200);
-  await press('Close');
+  await pressControls('Close');
   const captureCount = sensor.captureCount;
   await advanceTime(3000);
 

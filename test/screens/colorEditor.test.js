@@ -5,7 +5,7 @@ import {
   launchApp,
   launchPalette,
   performAccessibilityAction,
-  press,
+  pressControls,
   readSwatches,
   typeText
 } from '../support/appDriver';
@@ -14,7 +14,7 @@ import { buildPalette } from '../support/factories';
 async function editColor(hex, otherColors = []) {
   const palette = buildPalette({ colors: [{ hex }, ...otherColors] });
   const device = await launchPalette(palette);
-  await press(`Colour ${hex}`);
+  await pressControls(`Colour ${hex}`);
   return { ...device, palette };
 }
 
@@ -24,7 +24,7 @@ const expectPreview = (hex) =>
 
 test('opening a colour and pressing Done changes nothing', async () => {
   const { palette, readRecords } = await editColor('#D6A9DB');
-  await press('Done');
+  await pressControls('Done');
 
   expect(readRecords('palettes')).toEqual([palette]);
 });
@@ -58,7 +58,7 @@ test.each(['zz1', 'red', 'abcd'])('%j turns the field red and keeps the colour',
 test('another control replaces invalid text with its colour', async () => {
   await editColor('#FF0000');
   await typeText('HEX', 'zz1');
-  await press('Load #00FFFF');
+  await pressControls('Load #00FFFF');
 
   expect(getHexField()).toHaveDisplayValue('#00FFFF');
 });
@@ -66,14 +66,14 @@ test('another control replaces invalid text with its colour', async () => {
 test('Before restores the previous colour', async () => {
   await editColor('#FF0000');
   await typeText('HEX', '123456');
-  await press('Before, #FF0000');
+  await pressControls('Before, #FF0000');
 
   expectPreview('#FF0000');
 });
 
 test('a slider is adjustable by a screen reader', async () => {
   await editColor('#336699');
-  await press('RGB');
+  await pressControls('RGB');
   await performAccessibilityAction('Green', 'increment');
 
   expect(getHexField()).toHaveDisplayValue('#336799');
@@ -90,7 +90,7 @@ test('Done commits the colour, its label and the staged additions', async () => 
   const { readRecords } = await editColor('#D6A9DB');
   await typeText('HEX', 'f00');
   await typeText('Label', ' Poppy ');
-  await press('Triadic', 'Add #0000FF', 'Done');
+  await pressControls('Triadic', 'Add #0000FF', 'Done');
 
   expect(readRecords('palettes')[0].swatches).toMatchObject([
     { hex: '#FF0000', label: 'Poppy' },
@@ -101,22 +101,22 @@ test('Done commits the colour, its label and the staged additions', async () => 
 test('Cancel discards the colour, the additions and any recent colour', async () => {
   const { palette, readRecords } = await editColor('#D6A9DB');
   await typeText('HEX', 'f00');
-  await press('Add #00FFFF', 'Cancel');
+  await pressControls('Add #00FFFF', 'Cancel');
 
   expect(readRecords('palettes')).toEqual([palette]);
   expect(readRecords('recentColors')).toEqual([]);
 });
 
-test('a staged addition can be taken back', async () => {
+test('a staged addition can be removed', async () => {
   await editColor('#FF0000');
-  await press('Add #00FFFF', "Don't add #00FFFF", 'Done');
+  await pressControls('Add #00FFFF', "Don't add #00FFFF", 'Done');
 
   expect(readSwatches()).toEqual(['#FF0000']);
 });
 
 test("additions stop at the palette's capacity, with a message", async () => {
   await editColor('#FF0000', createColors(30));
-  await press('Triadic', 'Add #00FF00', 'Add #0000FF');
+  await pressControls('Triadic', 'Add #00FF00', 'Add #0000FF');
 
   expect(screen.getByLabelText('Add #0000FF')).not.toBeChecked();
   expect(screen.getByText(/^A palette holds up to 32 colours/)).toBeOnTheScreen();
@@ -132,24 +132,24 @@ test('a label over 30 characters blocks Done, with a message', async () => {
 
 test('a committed colour is offered as a recent colour', async () => {
   await editColor('#FF0000');
-  await press('Done', 'Add colour', 'Recent colour #FF0000');
+  await pressControls('Done', 'Add colour', 'Recent colour #FF0000');
 
   expectPreview('#FF0000');
 });
 
 test('Add colour starts from white and appends', async () => {
   await launchPalette(buildPalette({ hexColors: ['#111111'] }));
-  await press('Add colour', 'Done');
+  await pressControls('Add colour', 'Done');
 
   expect(readSwatches()).toEqual(['#111111', '#FFFFFF']);
 });
 
 test('New Palette creates nothing until the name sheet is saved', async () => {
   const { readRecords } = await launchApp();
-  await press('New Palette', 'Done');
+  await pressControls('New Palette', 'Done');
   expect(readRecords('palettes')).toEqual([]);
 
-  await press('Save');
+  await pressControls('Save');
   expect(readRecords('palettes')).toMatchObject([
     { name: 'Palette 1', source: 'manual', swatches: [{ hex: '#FFFFFF' }] }
   ]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPalettes, createPhotoRecord } from '../../dev/fixtures/generatedLibrary';
 import * as dateLabels from '../../src/libs/date/dateLabels';
-import { changeDevice, launchApp, press, typeText } from '../support/appDriver';
+import { changeDevice, launchApp, pressControls, typeText } from '../support/appDriver';
 import { buildPalette } from '../support/factories';
 import { createTestDevice } from '../support/testDevice';
 
@@ -13,9 +13,9 @@ const readCardNames = () =>
     .map((node) => node.props.accessibilityLabel.replace('Options for ', ''));
 
 async function renameCard(name, newName) {
-  await press(`Options for ${name}`, 'Rename');
+  await pressControls(`Options for ${name}`, 'Rename');
   await typeText('Palette name', newName);
-  await press('Save');
+  await pressControls('Save');
 }
 
 test('cards are sorted by last edit', async () => {
@@ -69,14 +69,14 @@ test('a name of 60 emoji is accepted', async () => {
 
 test('Duplicate adds a copy', async () => {
   await launchLibrary(buildPalette());
-  await press('Options for Park', 'Duplicate');
+  await pressControls('Options for Park', 'Duplicate');
 
   expect(readCardNames().sort()).toEqual(['Park', 'Park copy']);
 });
 
 test('cancelling a deletion keeps the palette', async () => {
   await launchLibrary(buildPalette());
-  await press('Options for Park', 'Delete', 'Cancel');
+  await pressControls('Options for Park', 'Delete', 'Cancel');
 
   expect(readCardNames()).toEqual(['Park']);
 });
@@ -92,7 +92,7 @@ test.each([
       buildPalette({ referencePhotoId: photo.id })
     );
     await launchApp(createTestDevice({ palettes, photos: [photo] }));
-    await press('Options for Park', 'Delete');
+    await pressControls('Options for Park', 'Delete');
 
     expect(screen.queryByText(/reference photo will be deleted too/) !== null).toBe(expected);
   }
@@ -117,7 +117,7 @@ test('a failed save shows a notice until Try again succeeds', async () => {
   expect(screen.getByText("Your latest changes aren't saved yet")).toBeOnTheScreen();
 
   services.storage.isWriteFailing = false;
-  await press('Try again');
+  await pressControls('Try again');
 
   expect(screen.queryByText("Your latest changes aren't saved yet")).toBeNull();
   expect(readRecords('palettes')).toMatchObject([{ name: 'Garden' }]);

@@ -6,7 +6,7 @@ import {
   fireControlEvent,
   launchPalette,
   performAccessibilityAction,
-  press,
+  pressControls,
   readSwatches,
   typeText
 } from '../support/appDriver';
@@ -17,10 +17,10 @@ const [BLUE, RED, GREEN] = ['#336699', '#CC3333', '#33AA55'];
 test.each([
   ['submitting', () => fireControlEvent('Palette name', 'submitEditing')],
   ['leaving the field', () => fireControlEvent('Palette name', 'blur')],
-  ['leaving the screen', () => press('Back')]
+  ['leaving the screen', () => pressControls('Back')]
 ])('a rename in place is saved by %s', async (_, finishRename) => {
   const { readRecords } = await launchPalette(buildPalette());
-  await press('Rename Park');
+  await pressControls('Rename Park');
   await typeText('Palette name', 'Garden');
   await finishRename();
 
@@ -42,7 +42,7 @@ test('Undo restores the same swatch, with its label', async () => {
   const palette = buildPalette({ colors: [{ hex: BLUE, label: 'Sea' }, { hex: RED }] });
   const { readRecords } = await launchPalette(palette);
   await performAccessibilityAction(`Colour ${BLUE}, Sea`, 'delete');
-  await press('Undo');
+  await pressControls('Undo');
 
   expect(readRecords('palettes')[0].swatches).toEqual(palette.swatches);
 });
@@ -57,28 +57,28 @@ test('the last colour cannot be deleted, and a message says why', async () => {
 
 test('Add colour on a full palette gives a message', async () => {
   await launchPalette(buildPalette({ colors: createColors(32) }));
-  await press('Add colour');
+  await pressControls('Add colour');
 
   expect(screen.getByText(/^A palette holds up to 32 colours/)).toBeOnTheScreen();
 });
 
 test('Duplicate shows the copy', async () => {
   await launchPalette(buildPalette());
-  await press('Palette menu', 'Duplicate');
+  await pressControls('Palette menu', 'Duplicate');
 
   expect(screen.getByLabelText('Rename Park copy')).toBeOnTheScreen();
 });
 
 test('Delete returns to Library after confirmation', async () => {
   await launchPalette(buildPalette());
-  await press('Palette menu', 'Delete', 'Delete');
+  await pressControls('Palette menu', 'Delete', 'Delete');
 
   expect(screen.getByText('No palettes yet')).toBeOnTheScreen();
 });
 
 test("Android's back button closes a sheet and keeps the screen", async () => {
   const { services } = await launchPalette(buildPalette());
-  await press('Palette menu', 'Delete');
+  await pressControls('Palette menu', 'Delete');
   await changeDevice(services.system.pressBackButton);
 
   expect(screen.getByLabelText('Rename Park')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('hand-off', () => {
   test('Send to Drawing App opens the companion scheme with the payload', async () => {
     const { services } = await launchPalette(buildPalette({ hexColors: [BLUE] }));
     services.handoff.isDrawingAppInstalled = true;
-    await press('Send to Drawing App');
+    await pressControls('Send to Drawing App');
 
     expect(services.handoff.openedUrls).toEqual([
       'tintfinch-draw://palette?payload=%7B%22name%22%3A%22Park%22%2C%22colors%22%3A%5B%22%23336699%22%5D%7D'
@@ -97,16 +97,16 @@ describe('hand-off', () => {
 
   test('without the drawing app, the HEX values can be copied', async () => {
     const { services } = await launchPalette(buildPalette());
-    await press('Send to Drawing App');
+    await pressControls('Send to Drawing App');
     expect(screen.getByText('Drawing app not installed')).toBeOnTheScreen();
 
-    await press('Copy HEX values');
+    await pressControls('Copy HEX values');
     expect(services.handoff.copiedText).toBe([BLUE, RED, GREEN].join('\n'));
   });
 
   test('the toast of Export HEX list is announced to screen readers', async () => {
     await launchPalette(buildPalette());
-    await press('Palette menu', 'Export HEX list');
+    await pressControls('Palette menu', 'Export HEX list');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Copied 3 HEX values'
@@ -118,14 +118,14 @@ describe('hand-off', () => {
     ['Adobe Swatch Exchange', 'Park.ase']
   ])('%s shares %s', async (label, fileName) => {
     const { services } = await launchPalette(buildPalette());
-    await press('Palette menu', 'Share as a file', label);
+    await pressControls('Palette menu', 'Share as a file', label);
 
     expect(services.handoff.sharedFiles).toMatchObject([{ fileName }]);
   });
 
   test("Procreate's limit is stated before sharing 31 colours", async () => {
     await launchPalette(buildPalette({ colors: createColors(31) }));
-    await press('Palette menu', 'Share as a file');
+    await pressControls('Palette menu', 'Share as a file');
 
     expect(screen.getByText(/only the first 30 of these 31/)).toBeOnTheScreen();
   });
@@ -133,7 +133,7 @@ describe('hand-off', () => {
   test('a failed share gives a message', async () => {
     const { services } = await launchPalette(buildPalette());
     jest.spyOn(services.handoff, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
-    await press('Palette menu', 'Share as a file', 'Procreate swatches');
+    await pressControls('Palette menu', 'Share as a file', 'Procreate swatches');
 
     expect(screen.getByText(/^Couldn't share the file/)).toBeOnTheScreen();
   });

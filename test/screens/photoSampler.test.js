@@ -5,7 +5,7 @@ import {
   advanceTime,
   changeDevice,
   launchApp,
-  press,
+  pressControls,
   readSwatches,
   typeText
 } from '../support/appDriver';
@@ -17,7 +17,7 @@ import { createTestDevice } from '../support/testDevice';
 async function importPhoto({ bitmap = createStripedBitmap(), palettes } = {}) {
   const device = await launchApp(createTestDevice({ palettes }));
   device.pickedBitmap = bitmap;
-  await press('Import Photo');
+  await pressControls('Import Photo');
   await advanceTime();
   return device;
 }
@@ -38,7 +38,7 @@ describe('Import Photo', () => {
     const device = await launchApp();
     const manipulate = jest.spyOn(device.manipulator, 'manipulate');
     device.pickedBitmap = createStripedBitmap(STRIPE_COLORS, 12_000, 9000);
-    await press('Import Photo');
+    await pressControls('Import Photo');
 
     expect(
       screen.getByText('This photo is 108 megapixels. Choose one of up to 70 megapixels.')
@@ -53,11 +53,11 @@ describe('Import Photo', () => {
     const device = await launchApp();
     device.services.photoPicker.getLibraryAccess = async () => access;
     device.pickedBitmap = createStripedBitmap();
-    await press('Import Photo');
+    await pressControls('Import Photo');
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(screen.getByLabelText('Open Settings')).toBeOnTheScreen();
 
-    await press('Choose a Photo');
+    await pressControls('Choose a Photo');
     expect(screen.getByLabelText('Auto Extract')).toBeOnTheScreen();
   });
 
@@ -72,7 +72,7 @@ describe('Import Photo', () => {
 
   test('leaves no file or reference when nothing is saved', async () => {
     const { fileSystem, manipulator } = await importPhoto();
-    await press('Auto Extract', 'Back');
+    await pressControls('Auto Extract', 'Back');
 
     expect([...fileSystem.contents.keys()]).toEqual([]);
     expect(manipulator.unreleasedRefs.size).toBe(0);
@@ -81,9 +81,9 @@ describe('Import Photo', () => {
 
 test('Auto Extract twice gives the same tray', async () => {
   await importPhoto();
-  await press('Auto Extract');
+  await pressControls('Auto Extract');
   const swatches = readSwatches();
-  await press('Auto Extract');
+  await pressControls('Auto Extract');
 
   expect(swatches).toHaveLength(5);
   expect(readSwatches()).toEqual(swatches);
@@ -91,7 +91,7 @@ test('Auto Extract twice gives the same tray', async () => {
 
 test('Auto Extract on a transparent image gives a message', async () => {
   await importPhoto({ bitmap: { width: 20, height: 20, getPixel: () => TRANSPARENT } });
-  await press('Auto Extract');
+  await pressControls('Auto Extract');
 
   expect(screen.getByText('This image is transparent, so it has no colours.')).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ test('one tray colour can be removed', async () => {
   await importPhoto();
   await sampleColor('#111111');
   await sampleColor('#222222');
-  await press('Colour #111111', 'Remove from Tray');
+  await pressControls('Colour #111111', 'Remove from Tray');
 
   expect(readSwatches()).toEqual(['#222222']);
 });
@@ -123,27 +123,27 @@ test('one tray colour can be removed', async () => {
 test('Clear empties the tray, and Undo refills it', async () => {
   await importPhoto();
   await sampleColor('#111111');
-  await press('Clear');
+  await pressControls('Clear');
   expect(readSwatches()).toEqual([]);
 
-  await press('Undo');
+  await pressControls('Undo');
   expect(readSwatches()).toEqual(['#111111']);
 });
 
 test('a tray colour returns from Colour Editor with its new value', async () => {
   await importPhoto();
   await sampleColor('#111111');
-  await press('Colour #111111', 'Edit Colour');
+  await pressControls('Colour #111111', 'Edit Colour');
   await typeText('HEX', 'abc');
-  await press('Done');
+  await pressControls('Done');
 
   expect(readSwatches()).toEqual(['#AABBCC']);
 });
 
-test('leaving with sampled colours can be called off', async () => {
+test('leaving with sampled colours can be cancelled', async () => {
   await importPhoto();
   await sampleColor('#111111');
-  await press('Back', 'Keep them');
+  await pressControls('Back', 'Keep them');
 
   expect(readSwatches()).toEqual(['#111111']);
 });
@@ -151,7 +151,7 @@ test('leaving with sampled colours can be called off', async () => {
 test('leaving with sampled colours can be confirmed', async () => {
   await importPhoto();
   await sampleColor('#111111');
-  await press('Back', 'Discard');
+  await pressControls('Back', 'Discard');
 
   expect(screen.getByText('No palettes yet')).toBeOnTheScreen();
 });
@@ -159,7 +159,7 @@ test('leaving with sampled colours can be confirmed', async () => {
 test('Save as Palette copies the original file, links it and opens the palette', async () => {
   const { readRecords } = await importPhoto();
   await sampleColor('#111111');
-  await press('Save as Palette', 'Save');
+  await pressControls('Save as Palette', 'Save');
 
   const [photo] = readRecords('photos');
   expect(photo.localPath).toMatch(/\.heic$/);
@@ -169,8 +169,8 @@ test('Save as Palette copies the original file, links it and opens the palette',
 
 test("saving from a palette's photo links that photo again, without a copy", async () => {
   const { readRecords } = await importPhoto();
-  await press('Auto Extract', 'Save as Palette', 'Save', 'Reference photo');
-  await press('Auto Extract', 'Save as Palette', 'Save');
+  await pressControls('Auto Extract', 'Save as Palette', 'Save', 'Reference photo');
+  await pressControls('Auto Extract', 'Save as Palette', 'Save');
 
   const photoIds = readRecords('photos').map((photo) => photo.id);
   expect(readRecords('palettes').map((palette) => palette.referencePhotoId)).toEqual([
@@ -182,14 +182,14 @@ test("saving from a palette's photo links that photo again, without a copy", asy
 test('Add to Existing Palette appends the tray', async () => {
   await importPhoto({ palettes: [buildPalette({ hexColors: ['#999999'] })] });
   await sampleColor('#111111');
-  await press('Add to Existing Palette', 'Park, 1 colour');
+  await pressControls('Add to Existing Palette', 'Park, 1 colour');
 
   expect(readSwatches()).toEqual(['#999999', '#111111']);
 });
 
-test('a palette without room for the whole tray is disabled, with the reason', async () => {
+test('a palette without capacity for the whole tray is disabled, with the reason', async () => {
   await importPhoto({ palettes: [buildPalette({ colors: createColors(30) })] });
-  await press('Auto Extract', 'Add to Existing Palette');
+  await pressControls('Auto Extract', 'Add to Existing Palette');
 
   expect(screen.getByLabelText('Park, Only room for 2 more')).toBeDisabled();
 });

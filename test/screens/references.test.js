@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createPalettes, createPhotoRecord } from '../../dev/fixtures/generatedLibrary';
-import { launchApp, press } from '../support/appDriver';
+import { launchApp, pressControls } from '../support/appDriver';
 import { buildPalette } from '../support/factories';
 import { createTestDevice } from '../support/testDevice';
 
@@ -12,7 +12,7 @@ const buildPhoto = (palette = buildPalette()) =>
 
 async function launchReferences(photos, palettes = []) {
   const device = await launchApp(createTestDevice({ photos, palettes }));
-  await press(`See all ${photos.length}`);
+  await pressControls(`See all ${photos.length}`);
   return device;
 }
 
@@ -36,24 +36,24 @@ test('1,000 photos mount only about a screen of cards', async () => {
 test('a selected photo is deleted after confirmation', async () => {
   const olderPhoto = buildPhoto(buildPalette({ ageHours: 5 }));
   const { readRecords } = await launchReferences([buildPhoto(), olderPhoto]);
-  await press('Select', PHOTO_LABEL, 'Delete 1 photo');
+  await pressControls('Select', PHOTO_LABEL, 'Delete 1 photo');
   expect(readRecords('photos')).toHaveLength(2);
 
-  await press('Delete');
+  await pressControls('Delete');
   expect(readRecords('photos')).toEqual([olderPhoto]);
 });
 
 test('the confirmation says that a linked palette is kept', async () => {
   const photo = buildPhoto();
   await launchReferences([photo], [buildPalette({ referencePhotoId: photo.id })]);
-  await press('Select', PHOTO_LABEL, 'Delete 1 photo');
+  await pressControls('Select', PHOTO_LABEL, 'Delete 1 photo');
 
   expect(screen.getByText(/The linked palette keeps its colours/)).toBeOnTheScreen();
 });
 
 test('deleting the last photo shows the empty state', async () => {
   await launchReferences([buildPhoto()]);
-  await press('Select', PHOTO_LABEL, 'Delete 1 photo', 'Delete');
+  await pressControls('Select', PHOTO_LABEL, 'Delete 1 photo', 'Delete');
 
   expect(screen.getByText('No references yet')).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ test('a missing file shows a placeholder', async () => {
 
 test('opening a photo whose file is missing gives a toast and returns', async () => {
   await launchReferences([buildPhoto()]);
-  await press(PHOTO_LABEL);
+  await pressControls(PHOTO_LABEL);
 
   expect(screen.getByText("Couldn't open this image")).toBeOnTheScreen();
   expect(screen.getByLabelText('Select')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import {
   changeDevice,
   launchApp,
   launchPalette,
-  press,
+  pressControls,
   readSwatches,
   typeText
 } from '../support/appDriver';
@@ -18,7 +18,7 @@ const SYNC_DURATION_MS = 1500;
 async function openSyncedPalette() {
   const palette = buildPalette();
   const device = await launchApp(createTestDevice({ palettes: [palette] }));
-  await press('Settings', 'Cloud Sync', 'Back', /^Park, /);
+  await pressControls('Settings', 'Cloud Sync', 'Back', /^Park, /);
 
   const otherDevice = createTestDevice();
   otherDevice.services.cloud = createFakeCloudService({
@@ -38,7 +38,7 @@ async function openSyncedPalette() {
 
 test('with sync off, Settings says that palettes are only on this phone', async () => {
   await launchApp();
-  await press('Settings');
+  await pressControls('Settings');
 
   expect(screen.getByLabelText('Cloud Sync')).not.toBeChecked();
   expect(screen.getByText(/^Your palettes are only on this phone/)).toBeOnTheScreen();
@@ -48,11 +48,11 @@ test('without an account the status names the cause, and Try again recovers', as
   const { cloud } = await launchApp();
   const { accountId } = cloud;
   cloud.accountId = null;
-  await press('Settings', 'Cloud Sync');
+  await pressControls('Settings', 'Cloud Sync');
   expect(screen.getByText('Unavailable – not signed in to cloud')).toBeOnTheScreen();
 
   cloud.accountId = accountId;
-  await press('Try again');
+  await pressControls('Try again');
   expect(screen.getByText('Synced')).toBeOnTheScreen();
 });
 
@@ -72,13 +72,13 @@ test('an open palette says that it was deleted remotely', async () => {
 
 test('a colour whose palette is deleted remotely during its edit is saved in a new palette', async () => {
   const { editRemotely } = await openSyncedPalette();
-  await press(/^Colour #/);
+  await pressControls(/^Colour #/);
   await typeText('HEX', 'abc');
   await editRemotely((store, { id }) => store.deletePalette(id));
-  await press('Done');
+  await pressControls('Done');
   expect(screen.getByText(/deleted or filled on another device/)).toBeOnTheScreen();
 
-  await press('Save');
+  await pressControls('Save');
   expect(readSwatches()).toEqual(['#AABBCC']);
 });
 
@@ -87,6 +87,6 @@ test('a conflict is reported once', async () => {
   expect(screen.getByText('Updated from another device')).toBeOnTheScreen();
   expect(readRecords('palettes')).toMatchObject([{ syncState: 'synced' }]);
 
-  await press('Back', /^Park, /);
+  await pressControls('Back', /^Park, /);
   expect(screen.queryByText('Updated from another device')).toBeNull();
 });

@@ -42,7 +42,7 @@ export async function launchApp(device = createTestDevice()) {
 }
 
 /** Presses each control in turn. A label is an accessible name, or a pattern for the first match. */
-export async function press(...labels) {
+export async function pressControls(...labels) {
   for (const label of labels) {
     fireEvent.press(screen.getAllByLabelText(label)[0]);
     await advanceTime();
@@ -77,13 +77,13 @@ export function readSwatches() {
 }
 
 export async function openLiveCamera() {
-  await press('Camera');
+  await pressControls('Camera');
   await advanceTime(500);
 }
 
 /** Launches the app with one stored `palette`, opens it, and returns the device. */
 export async function launchPalette(palette, device = createTestDevice({ palettes: [palette] })) {
   await launchApp(device);
-  await press(/, \d+ colours?, /);
+  await pressControls(/, \d+ colours?, /);
   return device;
 }

@@ -1,7 +1,6 @@
 import { LIVE_FRAME_SIZE } from '../../constants/limits';
 import { getCenterCrop } from '../image/geometry';
 import { getFitViewport } from '../image/viewport';
-import { clampNumber } from '../math/clampNumber';
 
 /**
  * Downscales the part of `picture` that a preview of `viewSize` shows, and takes ownership of
@@ -58,14 +57,4 @@ export function mapMarkerToPoint(marker, crop, viewport) {
 /** Converts a picture pixel to a marker position, in fractions of the frame's crop. */
 export function mapPixelToMarker(pixel, crop) {
   return { x: (pixel.x + 0.5 - crop.x) / crop.width, y: (pixel.y + 0.5 - crop.y) / crop.height };
-}
-
-/**
- * Returns the nearest point to `point` inside `bounds`. `isPinned` is true when that differs: the
- * marker's colour exists only under a control, where the marker could be neither seen nor dragged.
- */
-export function pinPoint(point, bounds) {
-  const x = clampNumber(point.x, bounds.left, bounds.right);
-  const y = clampNumber(point.y, bounds.top, bounds.bottom);
-  return { x, y, isPinned: x !== point.x || y !== point.y };
 }

@@ -2,6 +2,7 @@ import { convertHexToRgb } from '../color/hex';
 import { convertRgbToLab, getDeltaE } from '../color/lab';
 import { matchColors } from '../color/matchColors';
 import { clampNumber } from '../math/clampNumber';
+import { pinPoint } from './pinPoint';
 
 // A marker is `{ id, hex, x, y }`, with its position in fractions of the frame.
 
@@ -49,10 +50,6 @@ function getDeltaEUnderMarker(image, marker, lab) {
   return deltaE;
 }
 
-function isInside({ x, y }, { left, top, right, bottom }) {
-  return x >= left && x <= right && y >= top && y <= bottom;
-}
-
 /** Returns the candidate positions, each with its colour and the cost that all swatches share. */
 function createCells(image, clearArea) {
   const columnCount = image.width / CELL_SIZE;
@@ -62,7 +59,8 @@ function createCells(image, clearArea) {
     for (let column = 0; column < columnCount; column += 1) {
       const lab = getCellLab(image, column * CELL_SIZE, row * CELL_SIZE);
       const cell = { x: (column + 0.5) / columnCount, y: (row + 0.5) / rowCount, lab, cost: 0 };
-      if (!isInside(cell, clearArea)) cell.cost = COVERED_COST;
+      cell.shownPoint = pinPoint(cell, clearArea);
+      if (cell.shownPoint.isPinned) cell.cost = COVERED_COST;
       // The distance from the centre only breaks ties, as on a plain wall.
       cell.cost += Math.abs(cell.x - 0.5) + Math.abs(cell.y - 0.4);
       if (column > 0) addContrastCost(cell, cells[cells.length - 1]);
@@ -79,19 +77,19 @@ function addContrastCost(cell, neighbor) {
   neighbor.cost += cost;
 }
 
-function overlapsAny(position, markers, spacing) {
-  return markers.some(
+function overlapsAny(position, points, spacing) {
+  return points.some(
     ({ x, y }) => Math.hypot((x - position.x) / spacing.x, (y - position.y) / spacing.y) < 1
   );
 }
 
-function findBestCell(cells, lab, otherMarkers, spacing) {
+function findBestCell(cells, lab, otherPoints, spacing) {
   let bestCell = null;
   let bestCost = Infinity;
   for (const cell of cells) {
     if (cell.cost >= bestCost) continue;
     let cost = cell.cost + getDeltaE(cell.lab, lab);
-    if (cost < bestCost && overlapsAny(cell, otherMarkers, spacing)) cost += OVERLAP_COST;
+    if (cost < bestCost && overlapsAny(cell.shownPoint, otherPoints, spacing)) cost += OVERLAP_COST;
     if (cost < bestCost) {
       bestCell = cell;
       bestCost = cost;
@@ -131,8 +129,10 @@ export function updateMarkers(previousMarkers, image, swatches, { clearArea, spa
     let position = marker;
     if (deltaE > MATCH_DELTA_E) {
       cells ??= createCells(image, clearArea);
-      const otherMarkers = markers.filter((other) => other && other !== marker);
-      const cell = findBestCell(cells, labs[index], otherMarkers, spacing);
+      const otherPoints = markers
+        .filter((other) => other && other !== marker)
+        .map((other) => pinPoint(other, clearArea));
+      const cell = findBestCell(cells, labs[index], otherPoints, spacing);
       if (deltaE - getDeltaE(cell.lab, labs[index]) > MIN_IMPROVEMENT_DELTA_E) position = cell;
     }
     if (position !== marker || marker.hex !== hex) {

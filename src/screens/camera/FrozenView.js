@@ -7,12 +7,8 @@ import { Loupe } from '../../components/Loupe';
 import { useServices, useStores } from '../../hooks/useAppContext';
 import { useLoupe } from '../../hooks/useLoupe';
 import { createThemedStyles } from '../../hooks/useTheme';
-import {
-  getFrameViewport,
-  mapMarkerToPoint,
-  mapPixelToMarker,
-  pinPoint
-} from '../../libs/capture/frame';
+import { getFrameViewport, mapMarkerToPoint, mapPixelToMarker } from '../../libs/capture/frame';
+import { pinPoint } from '../../libs/capture/pinPoint';
 import { mapPointToPixel } from '../../libs/image/viewport';
 import { DraggableMarker } from './DraggableMarker';
 import { Scrims } from './Scrims';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useAppContext';
-import { pinPoint } from '../../libs/capture/frame';
+import { pinPoint } from '../../libs/capture/pinPoint';
 import { MarkerRing, markerStyles } from './MarkerRing';
 
 const SLIDE_TIMING = { duration: 250 };

@@ -4,7 +4,7 @@ import { OVERLAY_COLORS, RADII, SHADOWS, TOUCH_TARGET_SIZE } from '../../constan
 const RING_SIZE = 34;
 const PINNED_RING_SIZE = 28;
 
-/** A pinned marker is smaller and dashed, because it stands beside its colour and not on it. */
+/** A pinned marker is smaller and dashed, because it is offset from its colour. */
 export function MarkerRing({ hex, isPinned }) {
   return (
     <View style={[markerStyles.ring, isPinned && markerStyles.pinned, { backgroundColor: hex }]} />

@@ -76,7 +76,6 @@ export function ColorEditor({ target, initialColor }) {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom }]}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       >
         <ColorPreview hex={hex} previousHex={initialColor.hex} onChange={loadHex} />
         {target.paletteId && (
@@ -108,9 +107,10 @@ export function ColorEditor({ target, initialColor }) {
           onLoad={loadHsb}
           onToggleStaged={toggleStagedColor}
         />
-        <StagedColors hexColors={stagedColors} onRemove={toggleStagedColor} />
+
         <RecentColors onSelect={loadHex} />
       </ScrollView>
+      <StagedColors hexColors={stagedColors} onRemove={toggleStagedColor} />
     </Screen>
   );
 }

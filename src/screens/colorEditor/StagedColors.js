@@ -1,18 +1,23 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Hairline } from '../../components/Hairline';
 import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Touchable } from '../../components/Touchable';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { RADII, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { useBottomMargin } from '../../hooks/useBottomMargin';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { getContrastColor } from '../../libs/color/contrast';
 
+/** A footer, so that the additions stay in view wherever the editor is scrolled. */
 export function StagedColors({ hexColors, onRemove }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useBottomMargin();
   if (hexColors.length === 0) return null;
   return (
-    <View style={styles.section}>
+    <View style={[styles.footer, { paddingBottom }]}>
       <AppText variant="captionStrong" color="textMuted" aria-live="polite">
         {t('editor.staged', { count: hexColors.length })}
       </AppText>
@@ -36,8 +41,15 @@ export function StagedColors({ hexColors, onRemove }) {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: 6 },
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    gap: 6,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface
+  },
   chip: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
@@ -46,4 +58,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.full
   }
-});
+}));

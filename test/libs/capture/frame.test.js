@@ -1,9 +1,5 @@
-import {
-  createFrame,
-  getFrameViewport,
-  mapMarkerToPoint,
-  pinPoint
-} from '../../../src/libs/capture/frame';
+import { createFrame, getFrameViewport, mapMarkerToPoint } from '../../../src/libs/capture/frame';
+import { pinPoint } from '../../../src/libs/capture/pinPoint';
 import { getPixelRows } from '../../../src/libs/image/pixels';
 import { createStripedBitmap } from '../../support/bitmaps';
 import { createTestDevice } from '../../support/testDevice';

@@ -37,6 +37,13 @@ test('a colour that exists only under the controls is still found', () => {
   expect(getHexUnder(image, redMarker)).toBe(RED);
 });
 
+test('two covered colours, one above the other, get markers that are apart once pinned', () => {
+  const image = createImage(64, 64, (_, y) => createPixel(y < 48 ? GREEN : y < 56 ? RED : BLUE));
+  const [redMarker, , blueMarker] = placeMarkers(image);
+
+  expect(Math.abs(redMarker.x - blueMarker.x)).toBeGreaterThanOrEqual(LAYOUT.spacing.x);
+});
+
 test('markers on a plain wall do not overlap', () => {
   const markers = placeMarkers(createSolidImage(BLUE), Array(8).fill(BLUE));
   const getSpacingRatio = (first, second) =>
