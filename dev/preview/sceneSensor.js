@@ -71,8 +71,10 @@ export function createSceneSensor({ sceneName, isLandscape }) {
   function SensorView({ style, zoomFactor, isTorchOn }) {
     const containerRef = useRef(null);
 
+    // Once only: moving the canvas would cancel a pinch that started on it.
+    useEffect(() => containerRef.current.append(canvas), []);
+
     useEffect(() => {
-      containerRef.current.append(canvas);
       function redrawCanvas() {
         const image =
           images[Math.floor((Date.now() - startMs) / SCENE_DURATION_MS) % images.length];

@@ -2,8 +2,16 @@ import { createStore } from 'zustand/vanilla';
 import { DEFAULT_EXTRACT_COUNT } from '../constants/limits';
 import { updateMarkers } from '../libs/capture/markers';
 import { updateLivePalette } from '../libs/extraction/livePalette';
+import { clampNumber } from '../libs/math/clampNumber';
 
-const INITIAL_STATE = { swatches: [], markers: [], isLandscape: false, frozenFrame: null };
+const MAX_ZOOM_FACTOR = 8;
+const INITIAL_STATE = {
+  swatches: [],
+  markers: [],
+  isLandscape: false,
+  frozenFrame: null,
+  zoomFactor: 1
+};
 
 /**
  * The state of Live Camera, in memory only. The latest frame is kept outside the store's state,
@@ -66,6 +74,10 @@ export function createLiveStore(photoStore) {
       setColorCount(colorCount) {
         set({ colorCount });
         if (latestFrame) extractSwatches(null);
+      },
+
+      scaleZoom(scale) {
+        set({ zoomFactor: clampNumber(get().zoomFactor * scale, 1, MAX_ZOOM_FACTOR) });
       },
 
       freezeFrame() {

@@ -57,6 +57,17 @@ test('the count re-extracts from the frozen picture', async () => {
   expect(getSortedSwatches()).toEqual([...STRIPE_COLORS].sort());
 });
 
+test.each([
+  [2.5, 2.5],
+  [100, 8],
+  [0.1, 1]
+])('a pinch by %d gives the zoom factor %d', async (scale, expected) => {
+  const { scaleZoom, liveStore } = await startSession();
+  scaleZoom(scale);
+
+  expect(liveStore.getState().zoomFactor).toBe(expected);
+});
+
 test('Unfreeze replaces an edited swatch with the scene again', async () => {
   const { freezeFrame, unfreezeFrame, editSwatch, showScene, getSortedSwatches } =
     await startSession();
