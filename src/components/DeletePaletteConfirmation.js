@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useStores } from '../hooks/useAppContext';
 import { getHexColors } from '../libs/palette/palette';
-import { selectLinkingPalettes } from '../stores/photoLinks';
+import { selectLinkingPalettes } from '../stores/paletteStore';
 import { Confirmation } from './Confirmation';
 import { SwatchStrip } from './SwatchStrip';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { BUTTON_HEIGHT, RADII, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
-import { collapseWhitespace, countCharacters } from '../libs/text/characters';
+import { countStoredCharacters } from '../libs/text/characters';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 
@@ -10,7 +10,7 @@ import { AppTextInput } from './AppTextInput';
 export function TextField({ value, lengthLimit, error, onBlur, ...inputProps }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const length = countCharacters(collapseWhitespace(value));
+  const length = countStoredCharacters(value);
 
   function handleBlur() {
     setIsFocused(false);

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** The base of every tappable control. `label` is its accessible name, and is required. */
+/** A Pressable that dims when pressed or disabled. `label` is its accessible name, and is required. */
 export function Touchable({ label, role = 'button', disabled = false, style, ...props }) {
   if (!label) throw new TypeError(`Touchable requires a label, received ${label}`);
   return (

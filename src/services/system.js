@@ -9,7 +9,7 @@ import { Appearance, BackHandler } from 'react-native';
  *
  * - `setAppearance(appearance)` takes "system", "light" or "dark", for the keyboard and sheets.
  * - `setBackgroundColor(hex)` colours the root view, which shows during screen transitions.
- * - `interceptBackButton(listener)` takes over Android's back button, and returns its undo.
+ * - `interceptBackButton(listener)` handles Android's back button. Returns an unsubscribe function.
  */
 export function createSystemService() {
   SplashScreen.preventAutoHideAsync();

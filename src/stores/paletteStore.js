@@ -26,6 +26,14 @@ export function selectPalettes({ records }) {
     .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
 }
 
+/** Returns the palettes, other than deleted ones, that link any of `photoIds`. */
+export function selectLinkingPalettes({ records }, photoIds) {
+  const photoIdSet = new Set(photoIds);
+  return Object.values(records).filter(
+    (palette) => !isDeleted(palette) && photoIdSet.has(palette.referencePhotoId)
+  );
+}
+
 /** `records` holds palettes and tombstones by id. Every local edit passes through `editPalette`. */
 export function createPaletteStore(persistence, settingsStore) {
   const storage = createRecordStorage(persistence, paletteSchema);
@@ -103,13 +111,10 @@ export function createPaletteStore(persistence, settingsStore) {
       },
 
       unlinkPhotos(photoIds) {
-        const photoIdSet = new Set(photoIds);
         const syncState = getSyncStateAfterEdit();
         const changes = { referencePhotoId: null, hasReferencePhoto: false, syncState };
         get().putPalettes(
-          selectPalettes(get())
-            .filter((palette) => photoIdSet.has(palette.referencePhotoId))
-            .map((palette) => revisePalette(palette, changes))
+          selectLinkingPalettes(get(), photoIds).map((palette) => revisePalette(palette, changes))
         );
       },
 

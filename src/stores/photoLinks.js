@@ -1,18 +1,11 @@
-import { selectPalette } from './paletteStore';
-
-/** Returns the palettes, other than deleted ones, that link any of `photoIds`. */
-export function selectLinkingPalettes({ records }, photoIds) {
-  const photoIdSet = new Set(photoIds);
-  return Object.values(records).filter(
-    (palette) => palette.deletedAt === null && photoIdSet.has(palette.referencePhotoId)
-  );
-}
+import { isDeleted } from '../libs/palette/palette';
+import { selectLinkingPalettes, selectPalette } from './paletteStore';
 
 /** Deletes a photo when its last linking palette is deleted, on this device or by sync. */
 export function watchPhotoLinks(paletteStore, photoStore) {
   return paletteStore.subscribe((state, previousState) => {
     const unlinkedPhotoIds = Object.values(previousState.records)
-      .filter((palette) => palette.referencePhotoId !== null && palette.deletedAt === null)
+      .filter((palette) => palette.referencePhotoId !== null && !isDeleted(palette))
       .filter((palette) => !selectPalette(state, palette.id))
       .map((palette) => palette.referencePhotoId)
       .filter((photoId) => selectLinkingPalettes(state, [photoId]).length === 0);

@@ -1,5 +1,4 @@
-import { convertHexToRgb } from '../color/hex';
-import { convertRgbToLab, getDeltaE } from '../color/lab';
+import { convertHexToLab, convertRgbToLab, getDeltaE } from '../color/lab';
 import { matchColors } from '../color/matchColors';
 import { clampNumber } from '../math/clampNumber';
 import { pinPoint } from './pinPoint';
@@ -8,19 +7,14 @@ import { pinPoint } from './pinPoint';
 
 const CELL_SIZE = 2;
 const MATCH_DELTA_E = 10;
-// In pixels. Hand shake moves a colour this far, which is still under the marker's ring.
+// In pixels. Camera shake moves a colour this far, which is still under the marker's ring.
 const SHAKE_OFFSETS = [0, -1, 1].flatMap((y) => [0, -1, 1].map((x) => [x, y]));
 const MIN_IMPROVEMENT_DELTA_E = 6;
 // Costs are in ΔE: a marker accepts a worse match by this much to avoid each condition.
 const COVERED_COST = 14;
 const OVERLAP_COST = 12;
-// Weight of a cell's difference from its neighbours. A flat area survives hand shake.
+// Weight of a cell's difference from its neighbours. Camera shake changes a uniform area least.
 const CONTRAST_WEIGHT = 0.4;
-
-function convertHexToLab(hex) {
-  const { r, g, b } = convertHexToRgb(hex);
-  return convertRgbToLab(r, g, b);
-}
 
 /** Returns the mean colour of the 2 × 2 pixels whose top-left pixel is (`x`, `y`). */
 function getCellLab({ width, data }, x, y) {

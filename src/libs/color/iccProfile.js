@@ -5,7 +5,7 @@ const TAG_TABLE_OFFSET = 128;
 const TAG_ENTRY_SIZE = 12;
 const COLORANT_TAGS = ['rXYZ', 'gXYZ', 'bXYZ'];
 const CURVE_TAGS = ['rTRC', 'gTRC', 'bTRC'];
-const GREY_CURVE_TAG = 'kTRC';
+const GRAY_CURVE_TAG = 'kTRC';
 
 // A profile's colorants are in XYZ adapted to D50 (Bradford).
 const XYZ_D50_TO_LINEAR_SRGB = [
@@ -48,8 +48,8 @@ function createMatrix(colorants) {
 
 function readColorSpace(view) {
   const offsetsByTag = readTagOffsets(view);
-  if (offsetsByTag.has(GREY_CURVE_TAG)) {
-    const curve = readCurve(view, offsetsByTag.get(GREY_CURVE_TAG));
+  if (offsetsByTag.has(GRAY_CURVE_TAG)) {
+    const curve = readCurve(view, offsetsByTag.get(GRAY_CURVE_TAG));
     return { curves: [curve, curve, curve], matrix: IDENTITY_MATRIX };
   }
   if (![...COLORANT_TAGS, ...CURVE_TAGS].every((tag) => offsetsByTag.has(tag))) return null;

@@ -1,3 +1,4 @@
+import { convertHexToRgb } from './hex';
 import { MAX_CHANNEL_VALUE, decodeSrgb, encodeSrgbChannel } from './srgb';
 
 // CIELAB under D65, the white point of sRGB.
@@ -28,6 +29,11 @@ export function convertRgbToLab(r, g, b) {
   const y = compressTristimulus(0.2126729 * red + 0.7151522 * green + 0.072175 * blue);
   const z = compressTristimulus((0.0193339 * red + 0.119192 * green + 0.9503041 * blue) / WHITE_Z);
   return { l: 116 * y - 16, a: 500 * (x - y), b: 200 * (y - z) };
+}
+
+export function convertHexToLab(hex) {
+  const { r, g, b } = convertHexToRgb(hex);
+  return convertRgbToLab(r, g, b);
 }
 
 /** Converts `{ l, a, b }` to 8-bit `{ r, g, b }`, clipping each channel to the sRGB gamut. */

@@ -1,4 +1,4 @@
-// Platform decoders accept a truncated JPEG or PNG and invent its missing rows, which would be
+// Platform decoders accept a truncated JPEG or PNG and pad its missing rows, which would be
 // sampled as colours. Both formats end their image data with a marker, so its absence is checked.
 
 const JPEG_SIGNATURE = [0xff, 0xd8];

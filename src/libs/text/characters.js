@@ -15,3 +15,8 @@ export function truncateText(text, maxLength) {
 export function collapseWhitespace(text) {
   return text.replace(/[\s\u0000-\u001F\u007F\u200B]+/g, ' ').trim();
 }
+
+/** Counts the characters of `text` as it is stored, which is with its whitespace collapsed. */
+export function countStoredCharacters(text) {
+  return countCharacters(collapseWhitespace(text));
+}

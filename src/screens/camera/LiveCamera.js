@@ -37,12 +37,12 @@ export function LiveCamera({ hasPermission, onFailure }) {
   const [controlsSize, onControlsLayout] = useLayoutSize();
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isNaming, setIsNaming] = useState(false);
+  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const markerBounds = useMarkerBounds(viewSize, controlsSize);
 
   const status = getStatus({ isFrozen: frozenFrame !== null, hasFailed, isAppActive, hasSwatches });
   const isCapturing = status === 'live' || status === 'starting';
-  const closeSheet = () => setIsNaming(false);
+  const closeSheet = () => setIsSaveSheetOpen(false);
 
   function handleFailure() {
     setHasFailed(true);
@@ -51,7 +51,7 @@ export function LiveCamera({ hasPermission, onFailure }) {
 
   return (
     <Screen
-      sheet={isNaming && <SaveFrozenPaletteForm onCancel={closeSheet} />}
+      sheet={isSaveSheetOpen && <SaveFrozenPaletteForm onCancel={closeSheet} />}
       onCloseSheet={closeSheet}
       toastPosition="top"
       onLayout={onLayout}
@@ -88,7 +88,7 @@ export function LiveCamera({ hasPermission, onFailure }) {
         ) : (
           <CameraControls
             status={status}
-            onSave={() => setIsNaming(true)}
+            onSave={() => setIsSaveSheetOpen(true)}
             onLayout={onControlsLayout}
           />
         )}

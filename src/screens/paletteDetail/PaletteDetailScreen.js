@@ -16,10 +16,10 @@ export function PaletteDetailScreen({ navigation, route }) {
   const { paletteId } = route.params;
   const { paletteStore } = useStores();
   const palette = useStore(paletteStore, (state) => selectPalette(state, paletteId));
-  const [isDeletedHere, setIsDeletedHere] = useState(false);
+  const [isDeletedLocally, setIsDeletedLocally] = useState(false);
 
   function deletePalette() {
-    setIsDeletedHere(true);
+    setIsDeletedLocally(true);
     paletteStore.getState().deletePalette(paletteId);
     navigation.goBack();
   }
@@ -29,7 +29,7 @@ export function PaletteDetailScreen({ navigation, route }) {
   return (
     <Screen>
       <Header />
-      {!isDeletedHere && (
+      {!isDeletedLocally && (
         <EmptyState
           icon={CloudOff}
           title={t('detail.deletedTitle')}

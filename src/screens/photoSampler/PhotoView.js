@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
 import { Loupe } from '../../components/Loupe';
 import { useLoupe } from '../../hooks/useLoupe';
 import { getFitViewport } from '../../libs/image/viewport';
@@ -21,6 +22,11 @@ export function PhotoView({ photo, viewSize, isEyedropperOn, onSample }) {
   const [settledViewport, setSettledViewport] = useState(fitViewport);
   const loupe = useLoupe(photo.image, size);
 
+  // Pinch and pan end together and both report. An equal viewport must not reload the detail.
+  function settleViewport(nextViewport) {
+    setSettledViewport((previous) => (shallow(previous, nextViewport) ? previous : nextViewport));
+  }
+
   async function samplePixel(pixel) {
     const hex = await loupe.samplePixel(pixel);
     if (hex) onSample(hex);
@@ -31,7 +37,7 @@ export function PhotoView({ photo, viewSize, isEyedropperOn, onSample }) {
     imageSize: size,
     viewSize,
     panPointerCount: isEyedropperOn ? 2 : 1,
-    onSettle: setSettledViewport
+    onSettle: settleViewport
   });
   const { drag, tap } = useSampleGestures({
     viewport,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Confirmation } from '../../components/Confirmation';
 import { useStores } from '../../hooks/useAppContext';
-import { selectLinkingPalettes } from '../../stores/photoLinks';
+import { selectLinkingPalettes } from '../../stores/paletteStore';
 
 export function DeletePhotosConfirmation({ photoIds, onConfirm, onCancel }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import path from 'node:path';
 import { SCENE_SIZE, simulateHandHeldFrames } from '../../../benchmark/support/handHeld';
 import { listImagePaths, loadSquareImage } from '../../../benchmark/support/images';
 import { getUpdateIntervalsMs, playFrames } from '../../../benchmark/support/playback';
-import { convertHexToLab, getPaletteError } from '../../../benchmark/support/statistics';
-import { getDeltaE } from '../../../src/libs/color/lab';
+import { getPaletteError } from '../../../benchmark/support/statistics';
+import { convertHexToLab, getDeltaE } from '../../../src/libs/color/lab';
 import { createSolidImage } from '../../support/images';
 
 const HOLD_SECONDS = 3;

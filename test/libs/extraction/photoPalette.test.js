@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
-import { convertHexToLab } from '../../../benchmark/support/statistics';
-import { getDeltaE } from '../../../src/libs/color/lab';
+import { convertHexToLab, getDeltaE } from '../../../src/libs/color/lab';
 import { extractPhotoPalette } from '../../../src/libs/extraction/photoPalette';
 import {
   TRANSPARENT,
