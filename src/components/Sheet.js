@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -31,6 +31,11 @@ export function Sheet({ onClose, children }) {
   const { system } = useServices();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  // A keyboard that a field behind the sheet opened would keep typing into that field.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useFocusEffect(useCallback(() => system.interceptBackButton(onClose), [system, onClose]));
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createPalettes, createPhotoRecord } from '../../dev/fixtures/generatedLibrary';
 import * as dateLabels from '../../src/libs/date/dateLabels';
 import { changeDevice, launchApp, pressControls, typeText } from '../support/appDriver';
@@ -40,6 +41,18 @@ test('a search without a match says so', async () => {
 
   expect(screen.getByText('No matching palettes')).toBeOnTheScreen();
 });
+
+test.each(['Options for Harbour', 'Import Photo'])(
+  'the sheet that %s opens dismisses the keyboard',
+  async (label) => {
+    const { services } = await launchLibrary(buildPalette({ name: 'Harbour' }));
+    services.photoPicker.getLibraryAccess = async () => 'limited';
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await pressControls(label);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  }
+);
 
 test('Rename stores the trimmed name', async () => {
   const { readRecords } = await launchLibrary(buildPalette());

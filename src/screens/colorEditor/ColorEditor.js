@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -36,14 +36,9 @@ export function ColorEditor({ target, initialColor }) {
   const labelError = useLengthError(label, MAX_LABEL_LENGTH);
   const edit = { color: { hex, label }, initialColor, addedHexColors: stagedColors };
 
-  function openSheet(type) {
-    Keyboard.dismiss();
-    setSheetType(type);
-  }
-
   function handleDone() {
     if (commitEdit(stores, target, edit)) navigation.goBack();
-    else openSheet('save');
+    else setSheetType('save');
   }
 
   return (
@@ -94,7 +89,7 @@ export function ColorEditor({ target, initialColor }) {
             variant="secondary"
             icon={Plus}
             label={t('editor.addToPalette')}
-            onPress={() => openSheet('picker')}
+            onPress={() => setSheetType('picker')}
           />
         )}
         <PickerTabs hsb={hsb} hex={hex} relationship={relationship} />

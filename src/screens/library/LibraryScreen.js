@@ -1,7 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -33,11 +33,6 @@ export function LibraryScreen({ navigation }) {
   const resumePendingImport = useEffectEvent(photoImport.resumePendingImport);
   useEffect(() => {
     resumePendingImport();
-  }, []);
-
-  const openMenu = useCallback((paletteId) => {
-    Keyboard.dismiss();
-    setMenuPaletteId(paletteId);
   }, []);
 
   function closeSheet() {
@@ -89,7 +84,7 @@ export function LibraryScreen({ navigation }) {
             palettes={matches}
             isSearching={isSearching}
             header={photos.length > 0 && !isSearching && <ReferenceRow photos={photos} />}
-            onOpenMenu={openMenu}
+            onOpenMenu={setMenuPaletteId}
           />
           <ActionBar {...actions} />
         </>

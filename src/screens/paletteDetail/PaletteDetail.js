@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -27,11 +27,6 @@ export function PaletteDetail({ palette, onDelete }) {
   const handoff = useHandoff(palette, setSheetType);
   const swatchActions = useSwatchActions(palette.id);
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setSheetType('menu');
-  }
-
   const sheet = sheetType && (
     <DetailSheet
       type={sheetType}
@@ -44,7 +39,15 @@ export function PaletteDetail({ palette, onDelete }) {
 
   return (
     <Screen sheet={sheet} onCloseSheet={() => setSheetType(null)}>
-      <Header right={<IconButton icon={Ellipsis} label={t('detail.menu')} onPress={openMenu} />} />
+      <Header
+        right={
+          <IconButton
+            icon={Ellipsis}
+            label={t('detail.menu')}
+            onPress={() => setSheetType('menu')}
+          />
+        }
+      />
       <Animated.ScrollView
         ref={scrollRef}
         contentContainerStyle={styles.content}
